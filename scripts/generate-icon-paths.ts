@@ -1,0 +1,20 @@
+// Usage: npm run icons [-- <Material Symbols name>...]
+// Adds the named icons to icon-paths.json and regenerates the ones that it already lists.
+// The package ships Android drawables only; their path data is also valid SVG.
+import { readFileSync, writeFileSync } from "node:fs";
+
+import iconPaths from "@/components/ui/icon-paths.json";
+
+function readIconPath(iconName: string): string {
+  const xml = readFileSync(require.resolve(`@expo/material-symbols/${iconName}.xml`), "utf8");
+  const pathData = /android:pathData="([^"]+)"/.exec(xml)?.[1];
+  if (!pathData) throw new Error(`${iconName}.xml has no android:pathData attribute`);
+  return pathData;
+}
+
+const iconNames = [...Object.keys(iconPaths), ...process.argv.slice(2)].sort();
+const entries = iconNames.map((iconName) => [iconName, readIconPath(iconName)]);
+writeFileSync(
+  "src/components/ui/icon-paths.json",
+  `${JSON.stringify(Object.fromEntries(entries), null, 2)}\n`,
+);

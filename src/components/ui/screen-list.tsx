@@ -1,0 +1,27 @@
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { ReactNode, Ref } from "react";
+
+import { useContentLayout } from "@/hooks/use-content-layout";
+
+interface ScreenListProps<Item> extends FlashListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/**
+ * A screen's virtualized content, clear of the header and tab bar and centred on an iPad.
+ * iOS collapses a large title only if this is the screen's first view.
+ */
+export function ScreenList<Item>(props: ScreenListProps<Item>): ReactNode {
+  const { sideInset } = useContentLayout();
+  return (
+    <FlashList
+      contentInsetAdjustmentBehavior="automatic"
+      contentContainerStyle={{ paddingHorizontal: sideInset, paddingBottom: 32 }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      // By default, FlashList keeps a row that is inserted at index 0 above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import type { LibraryList } from "@/core/library/library-item";
+import type { SortField } from "@/core/library/settings";
+import type { MediaType } from "@/core/titles/title";
+
+export const LIST_LABELS: Record<LibraryList, string> = {
+  watched: "Watched",
+  watchlist: "Watchlist",
+};
+
+export const MEDIA_TYPE_LABELS: Record<MediaType, string> = { movie: "Movie", tv: "TV" };
+
+export const SORT_FIELD_LABELS: Record<SortField, string> = {
+  dateAdded: "Date added",
+  title: "Title",
+  releaseYear: "Release year",
+  rating: "Rating",
+};

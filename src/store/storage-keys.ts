@@ -1,0 +1,35 @@
+import type { RecordRef } from "@/core/records/record";
+import { getRecordKey } from "@/core/records/record-id";
+
+const GROUP_PREFIX = "records/";
+const MARK_GROUP_PREFIX = "records/marks-";
+
+/** A group is the records under one storage key: all marks of a show, or any other single record. */
+export function getGroupKey(ref: RecordRef): string {
+  return ref.recordType === "episodeMark"
+    ? getMarkGroupKey(ref.tmdbId)
+    : GROUP_PREFIX + getRecordKey(ref);
+}
+
+export function isGroupKey(key: string): boolean {
+  return key.startsWith(GROUP_PREFIX);
+}
+
+export function getMarkGroupKey(tmdbId: number): string {
+  return `${MARK_GROUP_PREFIX}${tmdbId}`;
+}
+
+/** Returns the `tmdbId` of the show whose marks `groupKey` holds, or null for any other group. */
+export function getMarkGroupShowId(groupKey: string): number | null {
+  if (!groupKey.startsWith(MARK_GROUP_PREFIX)) return null;
+  return Number(groupKey.slice(MARK_GROUP_PREFIX.length));
+}
+
+export function getMarkSummaryKey(tmdbId: number): string {
+  return `markSummary/${tmdbId}`;
+}
+
+/** This key is removed just before the show's marks are written, so its value is never stale. */
+export function getShowProgressKey(tmdbId: number): string {
+  return `showProgress/${tmdbId}`;
+}

@@ -15,3 +15,5 @@ export const SORT_FIELD_LABELS: Record<SortField, string> = {
   releaseYear: "Release year",
   rating: "Rating",
 };
+
+export const LIST_ICONS = { watched: "check_circle", watchlist: "bookmark" } as const;

@@ -10,14 +10,17 @@ interface ScalePressableProps extends PressableProps {
 }
 
 /** A pressable card that shrinks under the finger. Reanimated honours Reduce Motion. */
-export function ScalePressable({ children, ...props }: ScalePressableProps): ReactNode {
+export function ScalePressable({ children, onPressIn, ...props }: ScalePressableProps): ReactNode {
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (
     <Pressable
       role="button"
       {...props}
-      onPressIn={() => scale.set(withSpring(PRESSED_SCALE, SPRING_CONFIG))}
+      onPressIn={(event) => {
+        scale.set(withSpring(PRESSED_SCALE, SPRING_CONFIG));
+        onPressIn?.(event);
+      }}
       onPressOut={() => scale.set(withSpring(1, SPRING_CONFIG))}
     >
       <Animated.View style={scaleStyle}>{children}</Animated.View>

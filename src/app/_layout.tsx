@@ -1,0 +1,24 @@
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+
+import { ActionToast } from "@/components/navigation/action-toast";
+import { RootStack } from "@/components/navigation/root-stack";
+import { useDeviceState } from "@/hooks/use-device-state";
+
+/** A screen that a link opens gets the tabs beneath it, so that it has a back button. */
+export const unstable_settings = { anchor: "(tabs)" };
+
+export default function RootLayout(): ReactNode {
+  useDeviceState();
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <StatusBar style="light" />
+        <RootStack />
+        <ActionToast />
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

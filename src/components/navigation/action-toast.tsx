@@ -1,0 +1,60 @@
+import { useSegments } from "expo-router";
+import { useAtom } from "jotai";
+import { type ReactNode, useEffect } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import Animated, { FadeInDown } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Text } from "@/components/ui/text";
+import { TextButton } from "@/components/ui/text-button";
+import { SECOND_MS } from "@/core/dates/durations";
+import { useContentLayout } from "@/hooks/use-content-layout";
+import { actionToastAtom } from "@/lib/toasts";
+
+const VISIBLE_DURATION_MS = 5 * SECOND_MS;
+/** Native tabs do not report their height. */
+const TAB_BAR_HEIGHT = process.env.EXPO_OS === "android" ? 80 : 49;
+
+/** Returns the height of whatever covers the bottom of the window. */
+function useBottomInset(): number {
+  const safeArea = useSafeAreaInsets();
+  const hasTabBar = useSegments()[0] === "(tabs)";
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  return Math.max(keyboardHeight, safeArea.bottom + (hasTabBar ? TAB_BAR_HEIGHT : 0));
+}
+
+/** Shows `actionToastAtom` above every screen. A new toast replaces the previous one. */
+export function ActionToast(): ReactNode {
+  const [toast, setToast] = useAtom(actionToastAtom);
+  const { sideInset } = useContentLayout();
+  const bottom = useBottomInset();
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeoutId = setTimeout(() => setToast(null), VISIBLE_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [toast, setToast]);
+
+  if (!toast) return null;
+  return (
+    <Animated.View
+      entering={FadeInDown.duration(180)}
+      style={{ position: "absolute", bottom, left: sideInset, right: sideInset }}
+    >
+      <View className="mx-5 mb-2.5 min-h-13 flex-row items-center gap-3 rounded-[26px] border border-border bg-overlay px-5 shadow-lg shadow-background">
+        <Text className="flex-1 py-2" numberOfLines={2}>
+          {toast.message}
+        </Text>
+        <TextButton
+          label={toast.action.label}
+          onPress={() => {
+            setToast(null);
+            toast.action.onPress();
+          }}
+        />
+      </View>
+    </Animated.View>
+  );
+}

@@ -1,0 +1,33 @@
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { type ReactNode, useEffect } from "react";
+import type { FallbackProps } from "react-error-boundary";
+import { ScrollView } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Text } from "@/components/ui/text";
+
+export function CrashScreen({ error, resetErrorBoundary }: FallbackProps): ReactNode {
+  // After an error at launch, the router never gets to hide the splash screen.
+  useEffect(() => hideSplashScreen(), []);
+
+  return (
+    <ScrollView className="bg-background" contentContainerClassName="grow justify-center pb-20">
+      <EmptyState
+        icon="error"
+        title="Something went wrong"
+        message="Cuemark couldn’t show this screen. Your library is still saved."
+      >
+        <Button
+          label="Try again"
+          icon="refresh"
+          className="rounded-full"
+          onPress={() => resetErrorBoundary()}
+        />
+      </EmptyState>
+      <Text selectable variant="metadata" color="muted" className="px-8 text-center">
+        {String(error)}
+      </Text>
+    </ScrollView>
+  );
+}

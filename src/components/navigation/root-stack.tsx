@@ -1,0 +1,19 @@
+import { DarkTheme, Stack, ThemeProvider } from "expo-router";
+import type { ReactNode } from "react";
+
+import { useStackOptions } from "@/hooks/use-stack-options";
+import { useThemeColor } from "@/hooks/use-theme-color";
+
+/** Holds the tabs and every screen that is pushed over them. */
+export function RootStack(): ReactNode {
+  const background = useThemeColor("background");
+  const primary = useThemeColor("accent");
+  const colors = { ...DarkTheme.colors, background, card: background, primary };
+  return (
+    <ThemeProvider value={{ ...DarkTheme, colors }}>
+      <Stack screenOptions={useStackOptions()}>
+        <Stack.Screen name="(tabs)" options={{ headerShown: false, title: "Cuemark" }} />
+      </Stack>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,35 @@
+import { NativeTabs } from "expo-router/unstable-native-tabs";
+import type { ReactNode } from "react";
+
+import { useThemeColor } from "@/hooks/use-theme-color";
+import { playSelectionHaptic } from "@/lib/haptics";
+
+const TABS = [
+  { routeName: "(home)", label: "Home", sf: "house", md: "home" },
+  { routeName: "(library)", label: "Library", sf: "play.square.stack", md: "video_library" },
+  { routeName: "(search)", label: "Search", sf: "magnifyingglass", md: "search" },
+  { routeName: "(settings)", label: "Settings", sf: "gearshape", md: "settings" },
+] as const;
+
+export function TabBar(): ReactNode {
+  return (
+    <NativeTabs
+      tintColor={useThemeColor("accent")}
+      labelVisibilityMode="labeled"
+      disableTransparentOnScrollEdge
+      screenListeners={{ tabPress: playSelectionHaptic }}
+    >
+      {TABS.map(({ routeName, label, sf, md }) => (
+        <NativeTabs.Trigger
+          key={routeName}
+          name={routeName}
+          // Home's artwork runs under the status bar, so that screen applies its own insets.
+          disableAutomaticContentInsets={routeName === "(home)" && process.env.EXPO_OS === "ios"}
+        >
+          <NativeTabs.Trigger.Label>{label}</NativeTabs.Trigger.Label>
+          <NativeTabs.Trigger.Icon sf={sf} md={md} />
+        </NativeTabs.Trigger>
+      ))}
+    </NativeTabs>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import type { LibraryItem } from "@/core/library/library-item";
+import { formatVoteAverage } from "@/lib/format-text";
+
+type RatingProps = Pick<LibraryItem, "userRating" | "voteAverage">;
+
+function formatRating({ userRating, voteAverage }: RatingProps): string | null {
+  if (userRating !== null) return String(userRating);
+  return voteAverage === null ? null : formatVoteAverage(voteAverage);
+}
+
+export function getRatingLabel(ratings: RatingProps): string | null {
+  const ratingText = formatRating(ratings);
+  if (ratingText === null) return null;
+  return `${ratings.userRating === null ? "community" : "your"} rating ${ratingText}`;
+}
+
+/** The user's rating in amber or, without one, the community's in grey. */
+export function Rating(ratings: RatingProps): ReactNode {
+  const ratingText = formatRating(ratings);
+  if (ratingText === null) return null;
+  const color = ratings.userRating === null ? "muted" : "accent";
+  return (
+    <View className="flex-row items-center gap-1">
+      <Icon name="star_filled" size={13} color={color} />
+      <Text variant="callout" color={color}>
+        {ratingText}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import type { LibraryItem } from "./library-item";
+import type { SortField } from "./settings";
+import { getTitleSortKey } from "./title-order";
+
+export interface LibrarySort {
+  field: SortField;
+  isDescending: boolean;
+}
+
+/** Returns `field` in its initial direction: ascending for titles, descending for the others. */
+export function getInitialSort(field: SortField): LibrarySort {
+  return { field, isDescending: field !== "title" };
+}
+
+/** Null sorts last. The title sort has no value, so that only the title decides. */
+const VALUE_GETTERS: Record<SortField, (item: LibraryItem) => number | null> = {
+  dateAdded: (item) => item.listChangedAt,
+  title: () => null,
+  releaseYear: (item) => item.releaseYear,
+  rating: (item) => item.userRating ?? item.voteAverage,
+};
+
+/** Returns a sorted copy. Items without a value come last in both directions; ties go by title. */
+export function sortLibraryItems(items: readonly LibraryItem[], sort: LibrarySort): LibraryItem[] {
+  const getValue = VALUE_GETTERS[sort.field];
+  const direction = sort.isDescending ? -1 : 1;
+  const titleDirection = sort.field === "title" ? direction : 1;
+  return items
+    .map((item) => {
+      const value = getValue(item);
+      const rank = value === null ? Number.MAX_SAFE_INTEGER : value * direction;
+      // `key` makes the order total, so that titles of the same name never swap.
+      return { item, rank, titleKey: `${getTitleSortKey(item.title)}\0${item.key}` };
+    })
+    .sort((a, b) => a.rank - b.rank || (a.titleKey < b.titleKey ? -titleDirection : titleDirection))
+    .map(({ item }) => item);
+}

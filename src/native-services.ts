@@ -1,0 +1,43 @@
+import { MenuView } from "@expo/ui/community/menu";
+import { getDocumentAsync } from "expo-document-picker";
+import { File, Paths } from "expo-file-system";
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from "expo-network";
+import { shareAsync } from "expo-sharing";
+import { Alert } from "react-native";
+import { createMMKV } from "react-native-mmkv";
+
+import type { PickedFile, Services } from "@/lib/services";
+
+function subscribeToNetworkState(listener: (isOnline: boolean) => void): () => void {
+  function reportState(state: NetworkState): void {
+    listener(state.isConnected !== false);
+  }
+  void getNetworkStateAsync().then(reportState);
+  const subscription = addNetworkStateListener(reportState);
+  return () => subscription.remove();
+}
+
+async function pickFiles(): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({ multiple: true });
+  return (assets ?? []).map(({ name, uri }) => {
+    const file = new File(uri);
+    return { name, sizeBytes: file.size, readBytes: () => file.bytes() };
+  });
+}
+
+async function shareJsonFile(fileName: string, json: string): Promise<void> {
+  const file = new File(Paths.cache, fileName);
+  file.create({ overwrite: true });
+  file.write(json);
+  await shareAsync(file.uri, { mimeType: "application/json", UTI: "public.json" });
+}
+
+/** The services that the operating system provides. */
+export const nativeServices: Omit<Services, "catalog" | "cloudStore"> = {
+  openStorage: (storageId) => createMMKV({ id: storageId }),
+  getCurrentTime: Date.now,
+  subscribeToNetworkState,
+  files: { pickFiles, shareJsonFile },
+  showAlert: (title, message, buttons) => Alert.alert(title, message, buttons),
+  MenuView,
+};

@@ -1,7 +1,9 @@
+import { sortBy, uniqBy } from "es-toolkit";
 import { z } from "zod";
 
+import type { Offers } from "@/core/offers/offers";
 import type { TitleRef } from "@/core/titles/title";
-import type { TitleFacts } from "@/core/titles/title-facts";
+import type { ShowFacts, TitleFacts } from "@/core/titles/title-facts";
 
 import type { CatalogClient } from "./catalog-client";
 import type { RequestOptions } from "./request-scheduler";
@@ -14,60 +16,111 @@ import {
 import { offersSchema } from "./schemas/offer-schemas";
 import { movieResponseSchema, showResponseSchema, toTitleSummary } from "./schemas/title-schemas";
 
-/** A response has offers for up to 140 regions, so only the requested region is validated. */
-interface FactsResponse {
-  facts: Omit<TitleFacts, "offers">;
-  unvalidatedOffers: Record<string, unknown>;
+/** TMDB appends at most 20 resources to a response, and the offers are one of them. */
+export const MAX_SEASONS_PER_REQUEST = 19;
+
+const OFFERS_RESOURCE = "watch/providers";
+
+/** A response has offers for up to 140 regions, so only the region in use is validated. */
+const regionsSchema = z
+  .object({ results: z.record(z.string(), z.unknown()) })
+  .catch({ results: {} });
+
+const movieFactsSchema = movieResponseSchema.extend({
+  [OFFERS_RESOURCE]: regionsSchema,
+  runtime: optionalMinutesSchema,
+});
+
+/** Loose, so that it keeps the appended seasons, whose keys vary. */
+const showFactsSchema = z.looseObject({
+  ...showResponseSchema.shape,
+  [OFFERS_RESOURCE]: regionsSchema,
+  status: optionalTextSchema,
+  episode_run_time: z.array(optionalMinutesSchema).catch([]),
+  seasons: createListSchema(seasonSummarySchema),
+});
+
+const seasonEpisodesSchema = z
+  .object({ episodes: createListSchema(episodeSchema) })
+  .transform(({ episodes }) => uniqBy(sortBy(episodes, ["episode"]), ({ episode }) => episode))
+  .nullable()
+  .catch(null);
+
+function getSeasonResource(season: number): string {
+  return `season/${season}`;
 }
 
-const offerFields = {
-  "watch/providers": z
-    .object({ results: z.record(z.string(), z.unknown()) })
-    .catch({ results: {} }),
-};
+function parseOffers(
+  { results }: z.infer<typeof regionsSchema>,
+  region: string | null,
+): Offers | null {
+  return region === null ? null : offersSchema.parse(results[region]);
+}
 
-const movieFactsSchema = movieResponseSchema
-  .extend({ ...offerFields, runtime: optionalMinutesSchema })
-  .transform((body): FactsResponse => ({
-    facts: { ...toTitleSummary(body), runtimeMinutes: body.runtime, show: null },
-    unvalidatedOffers: body["watch/providers"].results,
-  }));
+/** `region` selects the offers on the device and is not sent. Null requests no offers. */
+export async function fetchMovieFacts(
+  client: CatalogClient,
+  tmdbId: number,
+  region: string | null,
+  options?: RequestOptions,
+): Promise<TitleFacts> {
+  const params = {
+    path: { id: tmdbId },
+    query: { append_to_response: region === null ? "" : OFFERS_RESOURCE },
+  };
+  const body = await client.request(
+    movieFactsSchema,
+    (signal) => client.api.GET("/movie/{id}", { params, signal }),
+    options,
+  );
+  return {
+    ...toTitleSummary(body),
+    runtimeMinutes: body.runtime,
+    offers: parseOffers(body[OFFERS_RESOURCE], region),
+  };
+}
 
-const showFactsSchema = showResponseSchema
-  .extend({
-    ...offerFields,
-    status: optionalTextSchema,
-    episode_run_time: z.array(optionalMinutesSchema).catch([]),
-    seasons: createListSchema(seasonSummarySchema),
-    last_episode_to_air: episodeSchema.nullable().catch(null),
-    next_episode_to_air: episodeSchema.nullable().catch(null),
-  })
-  .transform((body): FactsResponse => ({
-    facts: {
-      ...toTitleSummary(body),
-      runtimeMinutes: body.episode_run_time[0] ?? null,
-      show: {
-        hasEnded: body.status === "Ended" || body.status === "Canceled",
-        seasons: body.seasons,
-        lastEpisode: body.last_episode_to_air,
-        nextEpisode: body.next_episode_to_air,
-      },
-    },
-    unvalidatedOffers: body["watch/providers"].results,
-  }));
+interface ShowFactsRequest {
+  tmdbId: number;
+  /** Selects the offers on the device, and is not sent. */
+  region: string;
+  /** At most `MAX_SEASONS_PER_REQUEST` seasons whose episodes to include. */
+  seasonNumbers: readonly number[];
+}
 
-/** Loads a title without its credits. `region` selects the offers and is not sent. */
-export async function fetchTitleFacts(
+export async function fetchShowFacts(
+  client: CatalogClient,
+  { tmdbId, region, seasonNumbers }: ShowFactsRequest,
+  options?: RequestOptions,
+): Promise<ShowFacts> {
+  const resources = [OFFERS_RESOURCE, ...seasonNumbers.map(getSeasonResource)];
+  const params = { path: { id: tmdbId }, query: { append_to_response: resources.join(",") } };
+  const body = await client.request(
+    showFactsSchema,
+    (signal) => client.api.GET("/tv/{id}", { params, signal }),
+    options,
+  );
+  return {
+    ...toTitleSummary(body),
+    runtimeMinutes: body.episode_run_time[0] ?? null,
+    offers: parseOffers(body[OFFERS_RESOURCE], region),
+    hasEnded: body.status === "Ended" || body.status === "Canceled",
+    seasonSummaries: body.seasons,
+    seasons: seasonNumbers.map((season) => ({
+      season,
+      episodes: seasonEpisodesSchema.parse(body[getSeasonResource(season)]),
+    })),
+  };
+}
+
+/** Loads a title without its credits or episodes. */
+export function fetchTitleFacts(
   client: CatalogClient,
   { mediaType, tmdbId }: TitleRef,
   region: string,
   options?: RequestOptions,
 ): Promise<TitleFacts> {
-  const params = { path: { id: tmdbId }, query: { append_to_response: "watch/providers" } };
-  const { facts, unvalidatedOffers } = await client.request(
-    mediaType === "movie" ? movieFactsSchema : showFactsSchema,
-    (signal) => client.api.GET(`/${mediaType}/{id}`, { params, signal }),
-    options,
-  );
-  return { ...facts, offers: offersSchema.parse(unvalidatedOffers[region]) };
+  return mediaType === "movie"
+    ? fetchMovieFacts(client, tmdbId, region, options)
+    : fetchShowFacts(client, { tmdbId, region, seasonNumbers: [] }, options);
 }

@@ -1,15 +1,30 @@
-import type { CalendarDate } from "@/core/dates/calendar-date";
+import { z } from "zod";
 
-export interface EpisodeRef {
-  season: number;
-  episode: number;
+export const episodeRefSchema = z.object({ season: z.int(), episode: z.int() });
+export type EpisodeRef = z.infer<typeof episodeRefSchema>;
+
+export const storedEpisodeSchema = episodeRefSchema.extend({
+  /** TMDB's id, which survives renumbering. */
+  episodeId: z.int(),
+  name: z.string(),
+  airDate: z.string().nullable(),
+  runtimeMinutes: z.number().nullable(),
+  stillPath: z.string().nullable(),
+});
+export type Episode = z.infer<typeof storedEpisodeSchema>;
+
+/** TMDB files specials under this season number. They never count towards progress. */
+export const SPECIALS_SEASON = 0;
+
+export function isSpecial({ season }: Pick<EpisodeRef, "season">): boolean {
+  return season === SPECIALS_SEASON;
 }
 
-export interface Episode extends EpisodeRef {
-  /** TMDB's id, which survives renumbering. */
-  episodeId: number;
-  name: string;
-  airDate: CalendarDate | null;
-  runtimeMinutes: number | null;
-  stillPath: string | null;
+export function compareEpisodes(first: EpisodeRef, second: EpisodeRef): number {
+  return first.season - second.season || first.episode - second.episode;
+}
+
+/** Returns a code such as "S2E4", which is unique within a show. */
+export function formatEpisodeCode({ season, episode }: EpisodeRef): string {
+  return `S${season}E${episode}`;
 }

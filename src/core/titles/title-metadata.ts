@@ -1,14 +1,23 @@
-import type { CalendarDate, Timestamp } from "@/core/dates/calendar-date";
-import type { Provider } from "@/core/offers/offers";
+import { z } from "zod";
+
+const providerSchema = z.object({
+  id: z.number(),
+  name: z.string(),
+  logoPath: z.string().nullable(),
+});
+
+export const titleMetadataSchema = z.object({
+  /** A movie's length, or the typical length of a show's episode. */
+  runtimeMinutes: z.number().nullable(),
+  genreIds: z.array(z.number()),
+  backdropPath: z.string().nullable(),
+  releaseDate: z.string().nullable(),
+  /** Subscription and free offers in one region. Null when unknown. */
+  streaming: z
+    .object({ region: z.string(), providers: z.array(providerSchema), link: z.string().nullable() })
+    .nullable(),
+  fetchedAt: z.number(),
+});
 
 /** Catalog facts about one library title, kept on the device outside the evictable cache. */
-export interface TitleMetadata {
-  /** A movie's length, or the typical length of a show's episode. */
-  runtimeMinutes: number | null;
-  genreIds: number[];
-  backdropPath: string | null;
-  releaseDate: CalendarDate | null;
-  /** Subscription and free offers in one region. Null when unknown. */
-  streaming: { region: string; providers: Provider[] } | null;
-  fetchedAt: Timestamp;
-}
+export type TitleMetadata = z.infer<typeof titleMetadataSchema>;

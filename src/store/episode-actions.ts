@@ -1,0 +1,72 @@
+import type { Episode } from "@/core/episodes/episode";
+import {
+  type EpisodeSelection,
+  getMarkChanges,
+  getUnmarkChanges,
+  type ShowState,
+} from "@/core/episodes/mark-changes";
+import type { LibraryItem } from "@/core/library/library-item";
+import type { RecordChange } from "@/core/records/record";
+import { createItemChange } from "@/core/records/record-changes";
+import { getTitleKey, type TitleSnapshot } from "@/core/titles/title";
+
+import type { AppStore } from "./app-store";
+import { episodeMarksAtom, libraryItemsAtom } from "./library-atoms";
+import { episodeListAtom } from "./title-metadata-atoms";
+import { getActionTime, writeRecords } from "./write-records";
+
+// An action returns its inverse changes: `writeRecords(store, inverseChanges)` undoes it.
+
+function getShowState(store: AppStore, show: TitleSnapshot): ShowState {
+  return {
+    show,
+    item: store.get(libraryItemsAtom).get(getTitleKey(show)),
+    episodeList: store.get(episodeListAtom(show.tmdbId)),
+    marks: store.get(episodeMarksAtom(show.tmdbId)),
+  };
+}
+
+function markSelection(
+  store: AppStore,
+  show: TitleSnapshot,
+  selection: EpisodeSelection,
+): RecordChange[] {
+  const changes = getMarkChanges(getShowState(store, show), selection, getActionTime(store));
+  return writeRecords(store, changes);
+}
+
+/** Marks `episode` as watched now, and `earlierEpisodes` as watched at an unknown time. */
+export function markEpisode(
+  store: AppStore,
+  show: TitleSnapshot,
+  episode: Episode,
+  earlierEpisodes: readonly Episode[] = [],
+): RecordChange[] {
+  return markSelection(store, show, { checkedEpisode: episode, bulkEpisodes: earlierEpisodes });
+}
+
+/** Marks `episodes` as watched at an unknown time. */
+export function markEpisodes(
+  store: AppStore,
+  show: TitleSnapshot,
+  episodes: readonly Episode[],
+): RecordChange[] {
+  return markSelection(store, show, { checkedEpisode: null, bulkEpisodes: episodes });
+}
+
+export function unmarkEpisodes(
+  store: AppStore,
+  show: TitleSnapshot,
+  episodes: readonly Episode[],
+): RecordChange[] {
+  return writeRecords(store, getUnmarkChanges(getShowState(store, show), episodes));
+}
+
+/** A stopped show keeps its marks and is hidden from Continue watching and Upcoming. */
+export function setShowStopped(
+  store: AppStore,
+  item: LibraryItem,
+  isStopped: boolean,
+): RecordChange[] {
+  return writeRecords(store, [createItemChange({ ...item, isStopped })]);
+}

@@ -1,0 +1,59 @@
+import { z } from "zod";
+
+import { type EpisodeList, episodeListSchema } from "@/core/episodes/episode-list";
+import type { KeyValueStorage } from "@/core/key-value-storage";
+import type { TitleKey } from "@/core/titles/title";
+import { type TitleMetadata, titleMetadataSchema } from "@/core/titles/title-metadata";
+
+import { readCachedJson } from "./cached-json";
+
+const compiledMetadataSchema = z.compile(titleMetadataSchema);
+const compiledEpisodeListSchema = z.compile(episodeListSchema);
+
+/** An episode list has its own key, so that reading a show's metadata parses no episodes. */
+function getEpisodeListKey(titleKey: TitleKey): string {
+  return `${titleKey}/episodes`;
+}
+
+/** The stored metadata and episode lists of one library. Metadata is parsed once, on first use. */
+export class MetadataTable {
+  private readonly storage: KeyValueStorage;
+  private readonly loadedMetadata = new Map<TitleKey, TitleMetadata | null>();
+
+  constructor(storage: KeyValueStorage) {
+    this.storage = storage;
+  }
+
+  getMetadata(titleKey: TitleKey): TitleMetadata | null {
+    let metadata = this.loadedMetadata.get(titleKey);
+    if (metadata === undefined) {
+      metadata = readCachedJson(this.storage, titleKey, compiledMetadataSchema);
+      this.loadedMetadata.set(titleKey, metadata);
+    }
+    return metadata;
+  }
+
+  setMetadata(titleKey: TitleKey, metadata: TitleMetadata): void {
+    this.storage.set(titleKey, JSON.stringify(metadata));
+    this.loadedMetadata.set(titleKey, metadata);
+  }
+
+  readEpisodeList(titleKey: TitleKey): EpisodeList | null {
+    return readCachedJson(this.storage, getEpisodeListKey(titleKey), compiledEpisodeListSchema);
+  }
+
+  writeEpisodeList(titleKey: TitleKey, episodeList: EpisodeList): void {
+    this.storage.set(getEpisodeListKey(titleKey), JSON.stringify(episodeList));
+  }
+
+  /** Removes the values of every title that is not in `titleKeys`. */
+  retainTitles(titleKeys: TitleKey[]): void {
+    const retainedKeys = new Set([...titleKeys, ...titleKeys.map(getEpisodeListKey)]);
+    for (const key of this.storage.getAllKeys()) {
+      if (!retainedKeys.has(key)) this.storage.remove(key);
+    }
+    for (const titleKey of this.loadedMetadata.keys()) {
+      if (!retainedKeys.has(titleKey)) this.loadedMetadata.delete(titleKey);
+    }
+  }
+}

@@ -11,6 +11,7 @@ import {
   openCountAtom,
   recordTableAtom,
   settingsStateAtom,
+  storageIdStateAtom,
 } from "./library-state";
 import { getMarkGroupKey } from "./storage-keys";
 
@@ -27,6 +28,8 @@ export const settingsAtom = atom((get) => get(settingsStateAtom));
 
 /** The current account's storage, for local values that belong to its library. */
 export const libraryStorageAtom = atom((get) => get(recordTableAtom).storage);
+
+export const libraryStorageIdAtom = atom((get) => get(storageIdStateAtom));
 
 /** Increases when the show's marks change or another library opens. It reads no marks. */
 export const markRevisionAtom = atomFamily((tmdbId: number) =>

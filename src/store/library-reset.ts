@@ -1,6 +1,5 @@
 import type { Timestamp } from "@/core/dates/calendar-date";
 import { applyReset } from "@/core/records/library-reset";
-import type { StoredRecord } from "@/core/records/stored-record";
 
 import type { AppStore } from "./app-store";
 import { raiseMaxModifiedAt } from "./device-state";
@@ -10,12 +9,6 @@ import { recordTableAtom } from "./library-state";
 import { readSyncState, updateSyncState } from "./sync-state";
 import { updateRecords } from "./update-records";
 
-/** Reads every group, marks included. */
-export function readAllRecords(store: AppStore): StoredRecord[] {
-  const table = store.get(recordTableAtom);
-  return table.getGroupKeys().flatMap((groupKey) => table.getGroup(groupKey));
-}
-
 /** Returns the timestamp of the account's latest "Delete all", or null if there was none. */
 export function getResetAt(store: AppStore): Timestamp | null {
   return store.get(recordTableAtom).getRecord({ recordType: "libraryReset" })?.modifiedAt ?? null;
@@ -24,7 +17,8 @@ export function getResetAt(store: AppStore): Timestamp | null {
 /** Tombstones and queues every record that a reset at `resetAt` erases. */
 export function eraseRecords(store: AppStore, resetAt: Timestamp): void {
   raiseMaxModifiedAt(store.get(deviceStorageAtom), resetAt);
-  updateRecords(store, readAllRecords(store), (stored) => applyReset(stored, resetAt));
+  const storedRecords = store.get(recordTableAtom).getAllRecords();
+  updateRecords(store, storedRecords, (stored) => applyReset(stored, resetAt));
 }
 
 /** Applies the stored `libraryReset` to every record once. An interrupted pass runs again. */

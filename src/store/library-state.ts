@@ -14,6 +14,7 @@ import { getMarkGroupShowId } from "./storage-keys";
 
 // Only this file sets these atoms. The rest of the app reads them through library-atoms.ts.
 export const recordTableAtom = atomWithLazy<RecordTable>(throwUninitialized);
+export const storageIdStateAtom = atomWithLazy<string>(throwUninitialized);
 export const itemsStateAtom = atom<ReadonlyMap<TitleKey, LibraryItem>>(new Map());
 export const dismissalsStateAtom = atom<ReadonlyMap<TitleKey, Dismissal>>(new Map());
 export const settingsStateAtom = atomWithLazy<Settings>(throwUninitialized);
@@ -54,6 +55,7 @@ export const openLibraryAtom = atom(null, (get, set, storageId: string) => {
     .map((stored) => stored.record);
 
   set(recordTableAtom, table);
+  set(storageIdStateAtom, storageId);
   set(itemsStateAtom, new Map());
   set(dismissalsStateAtom, new Map());
   set(settingsStateAtom, readSettings(table, deviceRegion));

@@ -4,7 +4,7 @@ import type { KeyValueStorage } from "@/core/key-value-storage";
 import { parseJson } from "@/core/parse-json";
 import { type StoredRecord, storedRecordSchema } from "@/core/records/stored-record";
 
-import { getMarkGroupShowId, getMarkSummaryKey, getShowProgressKey } from "./storage-keys";
+import { getMarkGroupShowId, getMarkSummaryKey } from "./storage-keys";
 import { backUpValue } from "./stored-json";
 import { updateSyncState } from "./sync-state";
 
@@ -29,12 +29,9 @@ export function readGroup(storage: KeyValueStorage, groupKey: string): RecordGro
 }
 
 export function writeGroup(storage: KeyValueStorage, groupKey: string, group: RecordGroup): void {
-  // Values derived from marks are removed first, so a crash leaves them absent and never stale.
+  // The summary is removed first, so that a crash leaves it absent and never stale.
   const showId = getMarkGroupShowId(groupKey);
-  if (showId !== null) {
-    storage.remove(getShowProgressKey(showId));
-    storage.remove(getMarkSummaryKey(showId));
-  }
+  if (showId !== null) storage.remove(getMarkSummaryKey(showId));
 
   if (group.length === 0) storage.remove(groupKey);
   else storage.set(groupKey, JSON.stringify(group));

@@ -4,7 +4,7 @@ import type { KeyValueStorage } from "@/core/key-value-storage";
 
 import { readStoredJson } from "./stored-json";
 
-const SYNC_STATE_KEY = "syncState";
+export const SYNC_STATE_KEY = "syncState";
 
 const syncStateSchema = z.object({
   /** Where the next pull starts. */
@@ -16,6 +16,8 @@ const syncStateSchema = z.object({
   isFullPullRequired: z.boolean(),
   /** True from when the user deletes the app's iCloud data until they choose how to continue. */
   isZoneDeleted: z.boolean(),
+  /** True once a payload of a newer `schemaVersion` has arrived. */
+  hasNewerPayloads: z.boolean(),
   /** The `modifiedAt` of the last `libraryReset` that was applied to every stored record. */
   appliedResetAt: z.number().nullable(),
 });
@@ -29,6 +31,7 @@ const INITIAL_SYNC_STATE: SyncState = {
   hasCompletedPull: false,
   isFullPullRequired: false,
   isZoneDeleted: false,
+  hasNewerPayloads: false,
   appliedResetAt: null,
 };
 

@@ -8,7 +8,7 @@ import type { StoredRecord } from "@/core/records/stored-record";
 import type { AppStore } from "./app-store";
 import { publishRecordsAtom, recordTableAtom } from "./library-state";
 import type { RecordGroup } from "./record-group";
-import { getGroupKey } from "./storage-keys";
+import { getGroupKey, getMarkGroupShowId, getShowProgressKey } from "./storage-keys";
 
 /** Increases whenever stored records change, including their tags and pending flags. */
 export const recordRevisionAtom = atom(0);
@@ -48,6 +48,10 @@ export function updateRecords<Input extends { record: SyncRecord }>(
         if (next.record !== current?.record) changedRefs.push(next.record);
       }
 
+      const showId = getMarkGroupShowId(groupKey);
+      if (showId !== null && changedRefs.length > 0) {
+        table.storage.remove(getShowProgressKey(showId));
+      }
       if (isGroupChanged) {
         table.setGroup(groupKey, [...storedByKey.values()]);
         changedRefsByGroup.push(changedRefs);

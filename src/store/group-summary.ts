@@ -1,0 +1,46 @@
+import { attempt } from "es-toolkit";
+import { z } from "zod";
+
+import type { KeyValueStorage } from "@/core/key-value-storage";
+
+import type { RecordGroup } from "./record-group";
+import { getMarkSummaryKey } from "./storage-keys";
+import { readStoredJson } from "./stored-json";
+
+const groupSummarySchema = z.object({
+  pendingCount: z.int(),
+  /** The lowest `modifiedAt` among the tombstones that are not pending. */
+  oldestTombstoneAt: z.number().nullable(),
+});
+
+/** What sync needs to know about a group. A show's is stored, so that its marks stay unread. */
+export type GroupSummary = z.infer<typeof groupSummarySchema>;
+
+export function summarizeGroup(group: RecordGroup): GroupSummary {
+  let pendingCount = 0;
+  let oldestTombstoneAt: number | null = null;
+  for (const { record, isPending } of group) {
+    if (isPending) {
+      pendingCount += 1;
+    } else if (record.deleted) {
+      oldestTombstoneAt = Math.min(oldestTombstoneAt ?? Infinity, record.modifiedAt);
+    }
+  }
+  return { pendingCount, oldestTombstoneAt };
+}
+
+export function readMarkSummary(
+  storage: KeyValueStorage,
+  showId: number,
+): GroupSummary | undefined {
+  return readStoredJson(storage, getMarkSummaryKey(showId), groupSummarySchema);
+}
+
+/** Ignores a failing write: the marks are already stored, and an absent summary is recomputed. */
+export function cacheMarkSummary(
+  storage: KeyValueStorage,
+  showId: number,
+  summary: GroupSummary,
+): void {
+  attempt(() => storage.set(getMarkSummaryKey(showId), JSON.stringify(summary)));
+}

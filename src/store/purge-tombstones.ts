@@ -1,0 +1,23 @@
+import { DAY_MS } from "@/core/dates/durations";
+
+import type { AppStore } from "./app-store";
+import { environmentAtom } from "./environment";
+import { recordTableAtom } from "./library-state";
+
+const TOMBSTONE_RETENTION_MS = 30 * DAY_MS;
+
+/** Drops old, uploaded tombstones from the device. The cloud keeps them for devices still offline. */
+export function purgeTombstones(store: AppStore): void {
+  const table = store.get(recordTableAtom);
+  const cutoff = store.get(environmentAtom).getCurrentTime() - TOMBSTONE_RETENTION_MS;
+
+  for (const [groupKey, { oldestTombstoneAt }] of table.getSummaries()) {
+    if (oldestTombstoneAt === null || oldestTombstoneAt >= cutoff) continue;
+    const retainedRecords = table
+      .getGroup(groupKey)
+      .filter(
+        ({ record, isPending }) => isPending || !record.deleted || record.modifiedAt >= cutoff,
+      );
+    table.setGroup(groupKey, retainedRecords);
+  }
+}

@@ -70,8 +70,10 @@ function drawIcon({ colors, background, scale = 1 }: IconVariant): string {
       <stop offset="0.4" stop-color="${colors.base}"/>
       <stop offset="1" stop-color="${colors.shade}"/>
     </linearGradient>
-    <linearGradient id="unlit" gradientUnits="userSpaceOnUse" x1="0" x2="512" spreadMethod="reflect">
-      <stop offset="0.7" stop-color="${colors.shade}" stop-opacity="0.4"/>
+    <linearGradient id="unlit" gradientUnits="userSpaceOnUse" x1="-512" x2="512">
+      <stop stop-color="${colors.shade}" stop-opacity="0"/>
+      <stop offset="0.15" stop-color="${colors.shade}" stop-opacity="0.4"/>
+      <stop offset="0.85" stop-color="${colors.shade}" stop-opacity="0.4"/>
       <stop offset="1" stop-color="${colors.shade}" stop-opacity="0"/>
     </linearGradient>
     <mask id="cue-mark"><rect ${FULL_AREA} fill="white"/><circle ${CUE_MARK}/></mask>

@@ -28,6 +28,7 @@ export interface ImageSize {
 
 const KIND_PATTERN = /^\/(poster|backdrop|still|profile|logo)-/;
 const TITLE_PATTERN = /(movie|tv|collection)-\d+/;
+const EPISODE_PATTERN = /-(\d+)-(\d+)\.jpg$/;
 
 /** Returns the SVG for an image path. `name` is the title or provider that the image shows. */
 export function drawArtwork(path: string, size: ImageSize, name: string | undefined): string {
@@ -35,8 +36,10 @@ export function drawArtwork(path: string, size: ImageSize, name: string | undefi
   switch (KIND_PATTERN.exec(path)?.[1] ?? size.defaultKind) {
     case "backdrop":
       return drawBackdrop(titleKey);
-    case "still":
-      return drawStill(titleKey, path);
+    case "still": {
+      const [, season = 0, episode = 0] = EPISODE_PATTERN.exec(path) ?? [];
+      return drawStill(titleKey, Number(season), Number(episode));
+    }
     case "profile":
       return drawPortrait(path);
     case "logo":

@@ -8,14 +8,17 @@ import { applyTransform, drawPath } from "./drawing/shapes";
 const VIEW_BOX: Box = { x: -300, y: 0, width: 600, height: 900 };
 
 const HEAD =
-  "M-10-140C50-140 88-110 94-58Q98-38 92-24L116 22Q118 32 98 38L102 56 94 63 99 71 90 84Q98 118 66 120L36 116Q24 150 44 210H-84Q-54 130-72 76C-140 20-140-140-10-140Z";
+  "M-10-140C50-140 88-110 94-58Q98-38 92-24L116 22Q118 32 98 38L102 56 94 63 99 71 90 84Q98 118 66 120L36 116Q24 150 44 230H-90Q-54 130-72 76C-140 20-140-140-10-140Z";
+// The catalog has no gender data, so every hairstyle is unisex.
 const HAIRSTYLES = [
-  "M88-84C120-130 70-172 0-160C-120-166-156-50-82 62L-30-20 0 0 20-70Z",
-  "M86-86C70-150 0-154-30-148C-136-130-140-20-80 54L-30-24 0-8 24-76Z",
-  "M92-76Q124-104 96-130Q92-168 52-166Q24-194-12-176Q-54-188-74-158Q-120-154-120-112Q-152-84-130-48Q-144-8-112 12Q-110 48-78 56L-20-20 20-66Z",
+  "M98-62C118-130 50-176-16-160C-130-160-150-50-122 20Q-116 56-130 78Q-90 90-60 62Q-20 30-6-24Q30-84 98-62Z",
+  "M94-70C84-150 0-164-36-152C-140-130-144-20-110 40Q-100 74-76 82Q-30 30-14-20Q24-70 94-70Z",
+  "M92-66Q128-100 98-130Q92-172 52-168Q24-198-12-180Q-56-192-78-160Q-128-156-128-112Q-164-84-140-46Q-156-4-124 18Q-120 62-78 64Q-30 30-14-20Q24-70 92-66Z",
   "M96-64C112-140 40-168-20-158C-150-146-138-20-126 40Q-122 76-138 96Q-80 116-46 70L-10-10Q20-80 96-64Z",
-  "M86-80L112-128 80-126 84-160 44-150 26-176-8-158C-140-160-148-30-80 60L-30-20 0-4 24-70Z",
+  "M98-76L100-112 90-116C60-200-100-204-134-70L-142-66-128-24Q-128 40-108 76Q-50 60-24-40Z",
+  "M92-80Q128-116 90-148Q-10-204-130-130Q-176-84-124-50Q-134 30-112 70Q-40 60-6-56Z",
 ];
+const GLASSES = "M-8-36L92-42Q104-44 104-32L102-8Q96 0 90-8L88-33-8-30Z";
 const CLOTHES = [
   "M-76 128L36 152 46 196C130 224 190 260 206 500H-236C-226 260-170 224-86 180Z",
   "M-82 146L34 214 42 178 76 210C160 240 196 280 210 500H-240C-230 260-190 230-108 196Z",
@@ -26,6 +29,7 @@ function drawBust(canvas: Canvas): Markup {
   const { random, getColor } = canvas;
   const hair = random.pickItem(HAIRSTYLES);
   const clothes = random.pickItem(CLOTHES);
+  const glasses = random.getBoolean(0.2) ? drawPath(GLASSES, getColor(1)) : [];
   const pose = {
     x: 6,
     y: 425,
@@ -33,10 +37,10 @@ function drawBust(canvas: Canvas): Markup {
     rotationDegrees: random.getNumber(-6, 3),
   };
   return [
-    drawSky(canvas, 0.7, 0.5),
+    drawSky(canvas, 0.85, 0.66),
     drawGlow(
       canvas,
-      { x: random.getNumber(60, 160), y: random.getNumber(320, 460), radius: 440 },
+      { x: random.getNumber(60, 160), y: random.getNumber(320, 460), radius: 480 },
       0.95,
       0.05,
     ),
@@ -46,9 +50,10 @@ function drawBust(canvas: Canvas): Markup {
       [HEAD, hair, clothes].map((pathData) => drawPath(pathData, getColor(-0.25))),
     ),
     applyTransform(pose, [
-      drawPath(HEAD, getColor(0.87)),
-      drawPath(hair, getColor(0.96)),
-      drawPath(clothes, getColor(0.94)),
+      drawPath(HEAD, getColor(0.92)),
+      glasses,
+      drawPath(hair, getColor(0.99)),
+      drawPath(clothes, getColor(0.97)),
     ]),
   ];
 }

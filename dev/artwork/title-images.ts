@@ -1,22 +1,12 @@
 import { type Box, CANVAS, createSvg } from "./drawing/canvas";
 import { createRandom } from "./drawing/random";
+import { getEpisodeScene } from "./episode-scenes";
 import { drawPosterTitle } from "./poster-title";
-import { SCENES } from "./scene-registry";
 import { getTitleStyle } from "./title-style";
 
 const BACKDROP_VIEW_BOX: Box = { x: CANVAS.left, y: 0, width: CANVAS.width, height: CANVAS.height };
 const POSTER_VIEW_BOX: Box = { x: -300, y: 0, width: 600, height: 900 };
 const UNTITLED_POSTER_VIEW_BOX: Box = { x: -260, y: 0, width: 520, height: 780 };
-
-/** Scenes that suit an episode of a show of any genre or period. */
-const STILL_SCENES = [
-  SCENES.forest,
-  SCENES.ridges,
-  SCENES.sea,
-  SCENES.stairs,
-  SCENES.window,
-  SCENES.lighthouse,
-];
 
 export function drawPoster(titleKey: string, title: string | undefined): string {
   const { drawScene, palette, lettering } = getTitleStyle(titleKey);
@@ -33,8 +23,9 @@ export function drawBackdrop(titleKey: string): string {
   return createSvg({ palette, seed: titleKey, viewBox: BACKDROP_VIEW_BOX }, drawScene);
 }
 
-/** Draws an episode in its show's palette. `seed` selects the scene and the crop. */
-export function drawStill(titleKey: string, seed: string): string {
+/** Draws an episode in its show's palette, with a crop that varies by episode. */
+export function drawStill(titleKey: string, season: number, episode: number): string {
+  const seed = `${titleKey}-${season}-${episode}`;
   const { drawScene, palette } = getTitleStyle(titleKey);
   const random = createRandom(seed);
   const cropRatio = random.getNumber(0.65, 0.85);
@@ -44,8 +35,5 @@ export function drawStill(titleKey: string, seed: string): string {
     width: CANVAS.width * cropRatio,
     height: CANVAS.height * cropRatio,
   };
-  return createSvg(
-    { palette, seed, viewBox },
-    random.getBoolean(0.3) ? drawScene : random.pickItem(STILL_SCENES),
-  );
+  return createSvg({ palette, seed, viewBox }, getEpisodeScene(drawScene, season + episode));
 }

@@ -34,6 +34,8 @@ export interface Canvas {
   addDefinition: (drawDefinition: (id: string) => string) => string;
 }
 
+export type Scene = (canvas: Canvas) => Markup;
+
 interface SvgOptions {
   palette: Palette;
   seed: string;
@@ -44,10 +46,7 @@ export function joinMarkup(markup: Markup): string {
   return typeof markup === "string" ? markup : markup.map(joinMarkup).join("");
 }
 
-export function createSvg(
-  { palette, seed, viewBox }: SvgOptions,
-  drawContent: (canvas: Canvas) => Markup,
-): string {
+export function createSvg({ palette, seed, viewBox }: SvgOptions, drawContent: Scene): string {
   const definitions: string[] = [];
   const mixColor = interpolate(["white", palette.light, palette.middle, palette.dark], "oklab");
   const content = drawContent({

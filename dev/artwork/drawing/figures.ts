@@ -4,9 +4,9 @@ import { applyTransform, drawEllipse, drawPath, type Transform } from "./shapes"
 
 // A figure is 100 units tall at scale 1, with its feet at the origin.
 const SUIT =
-  "M-2-87L-3-83-11-80Q-14-78-14-72L-15-47-12-45-10-66-9-46-8-3-10 0H-3L0-41 3 0H10L8-3 9-46 10-66 12-45 15-47 14-72Q14-78 11-80L3-83 2-87Z";
+  "M-2.5-87L-3.5-83.5-10-80.5Q-12.5-79-13-74L-15.5-61-10-48-9-44-7.5-24-7.5-3-10.5 0H-3L-1.5-24 .5-40 4.5-23 7.5 0H15L12-3 11-24 9.5-44 10.5-49 14.5-62 12.5-75Q12-80 9.5-81L3.5-83.5 2.5-87ZM-9-68L-8-56-9-54-11-61ZM8.5-68L10.3-62 8.6-55 7.6-57Z";
 const COAT =
-  "M-3-87L-5-83-11-80Q-14-77-14-70L-15-48-13-46-16-25-8-24-7-3-9 0H-2L-1-24H2L4 0H11L8-3 9-24 20-28 14-48 14-70Q14-77 11-80L5-83 3-87Z";
+  "M-4.5-87L-5.5-83-10-80.5Q-12.5-79-13-74L-15-61-11-50-13-27-7-26-6.5-3-9 0H-2L-.5-25H2.5L5.5 0H13L10-3 9.5-26Q16-26 21-31Q13-40 11-51L14.5-62 12.5-75Q12-80 9.5-81L5.5-83 4.5-87Z";
 const DRESS =
   "M-5-94Q-9-84-7-80Q-11-79-11-72L-13-49-11-48-8-68-6-60Q-12-44-18-27L-6-25-5 0H-2L-1-25H2L3 0H6L7-25 14-26Q11-46 6-60L8-68 11-48 13-49 11-72Q11-79 7-80Q9-84 5-94Z";
 
@@ -29,7 +29,7 @@ export function drawFigure(
 ): Markup {
   const color = canvas.getColor(1);
   return applyTransform(transform, [
-    drawEllipse({ x: 0, y: -92, radius: 5.6, radiusY: 7.2 }, color),
+    drawEllipse({ x: 0, y: -91.5, radius: 5.1, radiusY: 6.6 }, color),
     FIGURE_PATHS[kind].map((pathData) => drawPath(pathData, color)),
   ]);
 }

@@ -17,7 +17,7 @@ export function drawBlackHoleScene(canvas: Canvas): Markup {
     drawBackground(canvas, 1),
     drawStars(canvas, 900),
     applyTransform({ x: 0, y: 370, rotationDegrees: random.getNumber(-22, -8) }, [
-      drawGlow(canvas, { x: 0, y: 0, radius: 640, radiusY: 440 }, 0.9, 0.35),
+      drawGlow(canvas, { x: 0, y: 0, radius: 900, radiusY: 500 }, 0.9, 0.35),
       drawEllipse(
         { x: 0, y: 0, radius: 235 },
         createRadialGradient(canvas, [0.56, -0.45], [0.64, 0], [0.78, 0.4, 0.6], [1, 0.6, 0]),

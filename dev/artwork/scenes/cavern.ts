@@ -16,7 +16,7 @@ function drawCavernWall(canvas: Canvas, depth: number): Markup {
     ];
   });
   return drawPath(
-    `M-800 0H800V900H-800ZM${roughenLine(canvas.random, opening, 0.13).join(" ")}Z`,
+    `M-800 0H800V900H-800ZM${roughenLine(canvas.random, opening, 0.2).join(" ")}Z`,
     canvas.getColor(0.25 + depth ** 0.7 * 0.75),
   );
 }

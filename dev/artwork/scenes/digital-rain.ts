@@ -6,10 +6,11 @@ import { drawFigure, drawFigureShadow } from "../drawing/figures";
 import { applyTransform, drawSeries, drawStroke } from "../drawing/shapes";
 import { drawGround } from "../drawing/terrain";
 
-function drawGlyphColumn({ random, getColor }: Canvas, depth: number): Markup {
+function drawGlyphColumn({ random, getColor }: Canvas, x: number): Markup {
+  const depth = random.getNumber(0, 1);
   const transform = {
-    x: random.getNumber(CANVAS.left, CANVAS.right),
-    y: random.getNumber(180, 600),
+    x,
+    y: random.getNumber(260, 620),
     scale: 0.6 + depth ** 3,
   };
   return applyTransform(
@@ -34,7 +35,7 @@ export function drawDigitalRainScene(canvas: Canvas): Markup {
   const figure = { x: 0, y: 630, scale: 2.6 };
   return [
     drawSky(canvas, 1, 0.8),
-    drawSeries(110, (depth) => drawGlyphColumn(canvas, depth)),
+    range(CANVAS.left, CANVAS.right, 16).map((x) => drawGlyphColumn(canvas, x)),
     drawGround(canvas, 600, 0.7),
     drawGlow(canvas, { x: 0, y: 480, radius: 270, radiusY: 340 }, 1),
     drawFigureShadow(canvas, figure),

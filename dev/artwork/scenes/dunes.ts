@@ -25,8 +25,8 @@ export function drawDunesScene(canvas: Canvas): Markup {
   const { random } = canvas;
   const figureX = random.getNumber(-70, 70);
   return [
-    drawSky(canvas, 0.7),
-    drawSun(canvas, { x: -figureX / 2, y: 350, radius: random.getNumber(100, 140) }),
+    drawSky(canvas, 0.8),
+    drawSun(canvas, { x: -figureX / 2, y: 325, radius: random.getNumber(100, 140) }),
     drawEllipse({ x: random.getNumber(-210, -150), y: 180, radius: 17 }, canvas.getColor(0), 0.55),
     drawClouds(canvas, 340, 450, 0.2),
     drawDune(canvas, [random.getNumber(170, 300), 455], 0.24),

@@ -15,7 +15,7 @@ function drawMast(x: number, scale: number, color: string): Markup {
 function drawSwell(canvas: Canvas, depth: number): Markup {
   const length = 110 + depth * 190;
   const wave = `q${length * 0.55} ${length * 0.26} ${length} 0`;
-  const fill = createVerticalGradient(canvas, [0, 0.45 + depth * 0.45], [0.3, 0.75 + depth * 0.3]);
+  const fill = createVerticalGradient(canvas, [0, 0.55 + depth * 0.45], [0.3, 0.4 + depth * 0.6]);
   return drawPath(
     `M${CANVAS.left - canvas.random.getNumber(0, length)} ${535 + depth ** 1.3 * 160}${wave.repeat(16)}V900H-800Z`,
     fill,

@@ -42,8 +42,8 @@ export function drawViaductScene(canvas: Canvas): Markup {
   );
   return [
     drawSky(canvas, 0.8, 0.1),
-    drawSun(canvas, { x: canvas.random.getNumber(40, 130), y: 280, radius: 62 }),
-    drawRidgeLayers(canvas, 4, { y: 450, amplitude: 130, tone: 0.34 }),
+    drawSun(canvas, { x: canvas.random.getNumber(40, 130), y: 220, radius: 62 }),
+    drawRidgeLayers(canvas, 4, { y: 410, amplitude: 140, tone: 0.34 }),
     drawFog(canvas, 620, 0.2, 0.7),
     drawPath(`M-800 ${TRACK_Y}H800V900H-800Z${arches.join("")}`, canvas.getColor(0.88)),
     applyTransform({ x: 70, y: TRACK_Y, scale: 1.15 }, drawTrain(canvas)),

@@ -84,7 +84,7 @@ export function startMetadataJob(store: AppStore, client: CatalogClient): () => 
     scheduleBatch(BATCH_DELAY_MS + failedItems.length * FAILURE_DELAY_MS);
   }
 
-  pruneTitleMetadata(store);
+  attempt(() => pruneTitleMetadata(store));
   requestScan();
   const unsubscribers = [libraryItemsAtom, settingsAtom, todayAtom].map((inputAtom) =>
     store.sub(inputAtom, requestScan),

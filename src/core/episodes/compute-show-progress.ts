@@ -1,4 +1,4 @@
-import { pick } from "es-toolkit";
+import { maxBy, pick } from "es-toolkit";
 
 import type { CalendarDate, Timestamp } from "@/core/dates/calendar-date";
 import { getWatchTimestamp } from "@/core/dates/watch-time";
@@ -21,13 +21,11 @@ function getActivityTime(mark: EpisodeMark): Timestamp {
   return mark.watchedAt === null ? mark.modifiedAt : getWatchTimestamp(mark.watchedAt);
 }
 
-/** Returns the most recent mark. Among the marks of one bulk action, that is the highest. */
-function findLatestMark(marks: EpisodeMark[]): EpisodeMark | null {
-  return marks.reduce<EpisodeMark | null>((latest, mark) => {
-    if (!latest) return mark;
-    const order = getActivityTime(mark) - getActivityTime(latest) || compareEpisodes(mark, latest);
-    return order > 0 ? mark : latest;
-  }, null);
+function findHighestMark(marks: EpisodeMark[]): EpisodeMark | null {
+  return marks.reduce<EpisodeMark | null>(
+    (highest, mark) => (highest && compareEpisodes(highest, mark) > 0 ? highest : mark),
+    null,
+  );
 }
 
 /**
@@ -36,13 +34,9 @@ function findLatestMark(marks: EpisodeMark[]): EpisodeMark | null {
  */
 function findNextEpisode(
   unmarkedEpisodes: Episode[],
-  marks: EpisodeRef[],
+  highestMark: EpisodeRef,
   missingSeasons: number[],
 ): Episode | null {
-  const highestMark = marks.reduce(
-    (highest, mark) => (compareEpisodes(mark, highest) > 0 ? mark : highest),
-    BEFORE_FIRST_EPISODE,
-  );
   const following = unmarkedEpisodes.find((episode) => compareEpisodes(episode, highestMark) > 0);
   if (!following) return missingSeasons.length > 0 ? null : (unmarkedEpisodes[0] ?? null);
 
@@ -71,7 +65,8 @@ export function computeShowProgress(
   const resolvedMarks = resolveMarks(list, marks);
   const markedIds = getMarkedEpisodeIds(resolvedMarks);
   const regularMarks = resolvedMarks.map(renumberMark).filter((mark) => !isSpecial(mark));
-  const latestMark = findLatestMark(regularMarks);
+  const highestMark = findHighestMark(regularMarks);
+  const latestMark = maxBy(regularMarks, getActivityTime);
 
   const isUnmarked = ({ episodeId }: Episode): boolean => !markedIds.has(episodeId);
   const airedEpisodes = getAiredEpisodes(list, today);
@@ -85,13 +80,17 @@ export function computeShowProgress(
       ? airedEpisodes.length - unmarkedEpisodes.length
       : regularMarks.length,
     totalAired: isTotalKnown ? airedEpisodes.length : null,
-    nextEpisode: findNextEpisode(unmarkedEpisodes, regularMarks, missingSeasons),
+    nextEpisode: findNextEpisode(
+      unmarkedEpisodes,
+      highestMark ?? BEFORE_FIRST_EPISODE,
+      missingSeasons,
+    ),
     nextAirDate: upcomingEpisodes.find(({ airDate }) => airDate > today)?.airDate ?? null,
     upcomingEpisodes: upcomingEpisodes.filter(isUnmarked),
     announcedSeason: seasons.find(({ season }) => season > lastAiredSeason)?.season ?? null,
     hasEnded: list.hasEnded,
     knownSeasonCount: seasons.length,
-    lastActivityAt: latestMark && getActivityTime(latestMark),
-    lastWatchedEpisode: latestMark && pick(latestMark, ["season", "episode", "watchedAt"]),
+    lastActivityAt: latestMark ? getActivityTime(latestMark) : null,
+    lastWatchedEpisode: highestMark && pick(highestMark, ["season", "episode", "watchedAt"]),
   };
 }

@@ -19,7 +19,9 @@ export const showProgressSchema = z.object({
   announcedSeason: z.int().nullable(),
   hasEnded: z.boolean(),
   knownSeasonCount: z.int(),
+  /** The latest watch time. A mark without one counts from when it was written. */
   lastActivityAt: z.number().nullable(),
+  /** The highest marked episode. */
   lastWatchedEpisode: episodeRefSchema.extend({ watchedAt: watchTimeSchema.nullable() }).nullable(),
 });
 
@@ -27,3 +29,10 @@ export const showProgressSchema = z.object({
 export type ShowProgress = z.infer<typeof showProgressSchema>;
 
 export type ShowStatus = ShowProgress["status"];
+
+/** Returns the season that the user is in or waiting for. */
+export function getCurrentSeason(progress: ShowProgress): number {
+  const episode =
+    progress.nextEpisode ?? progress.upcomingEpisodes[0] ?? progress.lastWatchedEpisode;
+  return episode?.season ?? 1;
+}

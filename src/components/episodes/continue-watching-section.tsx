@@ -1,0 +1,23 @@
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+
+import { HorizontalList } from "@/components/ui/horizontal-list";
+import { Section } from "@/components/ui/section";
+import { inProgressShowsAtom } from "@/store/show-progress-atoms";
+
+import { ContinueWatchingCard } from "./continue-watching-card";
+
+/** Renders nothing unless a show has the status Watching. */
+export function ContinueWatchingSection(): ReactNode {
+  const shows = useAtomValue(inProgressShowsAtom);
+  if (shows.length === 0) return null;
+  return (
+    <Section icon="play_circle" title="Continue watching">
+      <HorizontalList
+        items={shows}
+        getKey={({ item }) => item.key}
+        renderItem={(show) => <ContinueWatchingCard {...show} />}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,21 @@
+import { union, xor } from "es-toolkit";
+import { useState } from "react";
+
+interface ExpandedSeasons {
+  expandedSeasons: number[];
+  toggleSeason: (season: number) => void;
+}
+
+/** Expands each season that becomes `currentSeason`. Only the user collapses one. */
+export function useExpandedSeasons(currentSeason: number): ExpandedSeasons {
+  const [expandedSeasons, setExpandedSeasons] = useState([currentSeason]);
+  const [previousSeason, setPreviousSeason] = useState(currentSeason);
+  if (currentSeason !== previousSeason) {
+    setPreviousSeason(currentSeason);
+    setExpandedSeasons(union(expandedSeasons, [currentSeason]));
+  }
+  return {
+    expandedSeasons,
+    toggleSeason: (season) => setExpandedSeasons((seasons) => xor(seasons, [season])),
+  };
+}

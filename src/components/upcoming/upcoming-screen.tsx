@@ -1,0 +1,68 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { router } from "expo-router";
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ScreenList } from "@/components/ui/screen-list";
+import { Text } from "@/components/ui/text";
+import { type CalendarDate, toLocalNoon } from "@/core/dates/calendar-date";
+import { formatDate, formatRelativeDate } from "@/lib/format-date";
+import { formatCount } from "@/lib/format-text";
+import { todayAtom } from "@/store/environment";
+import { upcomingReleasesAtom } from "@/store/upcoming-atoms";
+
+import { UpcomingRow } from "./upcoming-row";
+
+interface DateHeadingProps {
+  date: CalendarDate;
+}
+
+function DateHeading({ date }: DateHeadingProps): ReactNode {
+  const today = useAtomValue(todayAtom);
+  const dayCount = differenceInCalendarDays(toLocalNoon(date), toLocalNoon(today));
+  return (
+    <View
+      accessible
+      role="heading"
+      className="flex-row flex-wrap items-baseline justify-between gap-x-3 px-4 pt-5 pb-1.5"
+    >
+      <Text variant="section">{formatRelativeDate(date, today)}</Text>
+      <Text variant="metadata" color="muted">
+        {dayCount > 1 ? `In ${formatCount(dayCount, "day")}` : formatDate(date)}
+      </Text>
+    </View>
+  );
+}
+
+export function UpcomingScreen(): ReactNode {
+  const releases = useAtomValue(upcomingReleasesAtom);
+  return (
+    <ScreenList
+      data={releases}
+      keyExtractor={({ item, date }) => `${date}/${item.key}`}
+      renderItem={({ item: release, index }) => (
+        <View>
+          {release.date !== releases[index - 1]?.date && <DateHeading date={release.date} />}
+          <UpcomingRow release={release} />
+        </View>
+      )}
+      ListEmptyComponent={
+        <EmptyState
+          icon="calendar_month"
+          title="Nothing coming up"
+          message="New episodes of your shows and releases on your Watchlist will appear here."
+        >
+          <Button
+            label="Search for a title"
+            icon="search"
+            className="rounded-full"
+            onPress={() => router.dismissTo("/search")}
+          />
+        </EmptyState>
+      }
+    />
+  );
+}

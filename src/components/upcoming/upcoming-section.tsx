@@ -1,0 +1,44 @@
+import { uniqBy } from "es-toolkit";
+import { router } from "expo-router";
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Section } from "@/components/ui/section";
+import { formatRelativeDate } from "@/lib/format-date";
+import { todayAtom } from "@/store/environment";
+import { upcomingReleasesAtom } from "@/store/upcoming-atoms";
+
+import { UpcomingRow } from "./upcoming-row";
+
+const MAX_ROW_COUNT = 3;
+
+/** Shows the next release of the first few titles, and nothing if no release is known. */
+export function UpcomingSection(): ReactNode {
+  const releases = useAtomValue(upcomingReleasesAtom);
+  const today = useAtomValue(todayAtom);
+  if (releases.length === 0) return null;
+
+  const nextReleases = uniqBy(releases, ({ item }) => item.key).slice(0, MAX_ROW_COUNT);
+  return (
+    <Section
+      icon="calendar_month"
+      title="Upcoming"
+      action={{
+        label: "See all",
+        accessibilityLabel: "See all upcoming",
+        onPress: () => router.navigate("/upcoming"),
+      }}
+    >
+      <View>
+        {nextReleases.map((release) => (
+          <UpcomingRow
+            key={release.item.key}
+            release={release}
+            dateLabel={formatRelativeDate(release.date, today)}
+          />
+        ))}
+      </View>
+    </Section>
+  );
+}

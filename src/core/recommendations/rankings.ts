@@ -1,0 +1,30 @@
+import type { LibraryItem } from "@/core/library/library-item";
+
+import { type BecauseRow, getBecauseRows } from "./because-rows";
+import { getForYouSeedItems, rankForYou } from "./for-you";
+import type { Recommendation, RecommendationCache } from "./recommendation";
+import type { TasteProfile } from "./taste-profile";
+import { rankTopPicks } from "./top-picks";
+
+/** Everything that Home and the For you screen derive from one taste profile. */
+export interface Rankings {
+  forYouSeedItems: LibraryItem[];
+  forYou: Recommendation[];
+  topPicks: Recommendation[];
+  becauseRows: BecauseRow[];
+  /** Strongest seed first. */
+  watchlistItems: LibraryItem[];
+}
+
+export function getRankings(profile: TasteProfile, cache: RecommendationCache): Rankings {
+  const forYouSeedItems = getForYouSeedItems(profile);
+  return {
+    forYouSeedItems,
+    forYou: rankForYou(forYouSeedItems, profile, cache),
+    topPicks: rankTopPicks(profile, cache),
+    becauseRows: getBecauseRows(profile, cache),
+    watchlistItems: profile.seeds
+      .map(({ item }) => item)
+      .filter(({ list }) => list === "watchlist"),
+  };
+}

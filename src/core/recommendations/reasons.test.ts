@@ -1,0 +1,22 @@
+import { createItem } from "../../../tests/support/recommendation-fixtures";
+import { formatReason } from "./reasons";
+
+describe("formatReason", () => {
+  it("quotes a high rating", () => {
+    expect(formatReason(createItem(1, { title: "Arrival", userRating: 9 }))).toBe(
+      "Because you rated Arrival 9",
+    );
+  });
+
+  it("does not quote a mediocre rating", () => {
+    expect(formatReason(createItem(1, { title: "Arrival", userRating: 6 }))).toBe(
+      "Because you watched Arrival",
+    );
+  });
+
+  it("does not claim that a Watchlist title was watched", () => {
+    expect(formatReason(createItem(1, { title: "Dark", list: "watchlist" }))).toBe(
+      "Because Dark is on your Watchlist",
+    );
+  });
+});

@@ -40,6 +40,7 @@ const SHOW_DEFINITIONS = z
   .array(showSchema)
   .parse([...scienceFictionShows, ...dramaShows, ...comedyShows]);
 
+/** Real titles. Their votes and air dates are approximate; offers and relative dates are invented. */
 export const TITLE_DEFINITIONS: TitleDefinition[] = [...MOVIE_DEFINITIONS, ...SHOW_DEFINITIONS];
 export const PROMINENT_PEOPLE = z.array(personSchema).parse(people);
 export const COLLECTIONS = z.array(collectionSchema).parse(collections);

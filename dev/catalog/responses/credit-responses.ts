@@ -1,3 +1,5 @@
+import { omit } from "es-toolkit";
+
 import type { Person } from "../data-schemas";
 import { getDepartment, getPersonByName, getPersonPopularity } from "../people";
 import { listRegularEpisodes, type Show, type Title } from "../titles";
@@ -26,7 +28,11 @@ export function getCreditId(title: Title, personName: string, role: string): str
 
 export function buildCreators(show: Show): ResponseBody[] {
   return show.creators.map((name) => ({
-    ...buildPersonFields(getPersonByName(name)),
+    ...omit(buildPersonFields(getPersonByName(name)), [
+      "adult",
+      "known_for_department",
+      "popularity",
+    ]),
     credit_id: getCreditId(show, name, "Creator"),
   }));
 }

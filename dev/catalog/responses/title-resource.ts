@@ -6,7 +6,7 @@ import { buildMovieDetails } from "./movie-responses";
 import { buildOffers } from "./offer-responses";
 import { buildPage, type Resource, type ResponseBody } from "./response-body";
 import { buildSeason, buildShowDetails, getSeasonId } from "./show-responses";
-import { buildExternalIds, buildTitleRow, buildVideos } from "./title-responses";
+import { buildTitleRow, buildVideos } from "./title-responses";
 
 export function createTitleResource(title: Title, catalog: Catalog): Resource {
   const today = catalog.getToday();
@@ -18,7 +18,6 @@ export function createTitleResource(title: Title, catalog: Catalog): Resource {
 
   const subresources = [
     { path: "credits", buildBody: () => buildCredits(title) },
-    { path: "external_ids", buildBody: () => buildExternalIds(title) },
     { path: "recommendations", buildBody: buildRecommendations },
     { path: "videos", buildBody: () => buildVideos(title) },
     { path: "watch/providers", buildBody: () => buildOffers(title, today) },

@@ -69,10 +69,3 @@ export function buildVideos({ mediaType, id, releaseDate, missing }: Title): Res
     })),
   };
 }
-
-export function buildExternalIds(title: Title): ResponseBody {
-  return {
-    imdb_id: title.imdbId ?? null,
-    ...(title.mediaType === "tv" && { tvdb_id: title.tvdbId ?? null }),
-  };
-}

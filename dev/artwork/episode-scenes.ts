@@ -8,14 +8,15 @@ const COUNTRYSIDE: SceneName[] = ["forest", "house", "ridges", "cavern", "hillto
 /** Groups of scenes that can appear in the same show. The first group with its scene applies. */
 const SCENE_GROUPS: SceneName[][] = [
   COUNTRYSIDE,
-  ["skyline", "window", "rain-street", "bridge", "diner"],
+  ["skyline", "window", "rain-street", "bridge", "diner", "stadium"],
   ["corridor", "stairs", "forest", "window", "vortex", "house"],
   ["planet", "orbit", "twin-suns", "hyperspace", "monolith", "black-hole"],
   ["mesas", "road", "house", "dunes", "diner"],
   ["sea", "tall-ship", "lighthouse", "underwater", "palms"],
   ["pagoda", "ridges", "tall-ship", "forest", "sea"],
   ["castle", "ridges", "stairs", "forest", "tall-ship"],
-  ["mansion", "stage", "window", "viaduct", "clock"],
+  ["mansion", "stage", "window", "viaduct", "clock", "chess"],
+  ["power-plant", "corridor", "rain-street", "window", "stairs"],
 ];
 
 /** Cycles through the scenes that suit `showScene`, so that consecutive episodes differ. */

@@ -35,7 +35,7 @@ export const LETTERINGS = {
 } satisfies Record<string, Lettering>;
 
 const TITLE_AREA = { width: 510, height: 160, centerY: 775 };
-const SUBTITLE_PATTERN = /(?:: | (?=Collection$))(.*)/;
+const SUBTITLE_PATTERN = /(?:: | (?=or: |Collection$))(.*)/;
 const SUBTITLE_STYLE: TextStyle = { fontName: "medium", trackingEm: 0.18 };
 const SUBTITLE_BOUNDS = { width: TITLE_AREA.width, height: 52, maxFontSize: 30 };
 const SUBTITLE_GAP = 10;
@@ -52,7 +52,7 @@ function drawTextBlock(
   );
 }
 
-/** Sets `title` on a poster. Text after a colon, or a final "Collection", becomes a subtitle. */
+/** Sets `title` on a poster. Text from ":", "or:" or a final "Collection" on is a subtitle. */
 export function drawPosterTitle(canvas: Canvas, title: string, lettering: Lettering): Markup {
   const [heading = "", subtitle = ""] = title.split(SUBTITLE_PATTERN);
   const subtitleBlock = fitText(subtitle.toUpperCase(), SUBTITLE_STYLE, SUBTITLE_BOUNDS);

@@ -2,10 +2,12 @@ import { drawBlackHoleScene } from "./scenes/black-hole";
 import { drawBridgeScene } from "./scenes/bridge";
 import { drawCastleScene } from "./scenes/castle";
 import { drawCavernScene } from "./scenes/cavern";
+import { drawChessScene } from "./scenes/chess";
 import { drawClockScene } from "./scenes/clock";
 import { drawCorridorScene } from "./scenes/corridor";
 import { drawDigitalRainScene } from "./scenes/digital-rain";
 import { drawDinerScene } from "./scenes/diner";
+import { drawDinosaurScene } from "./scenes/dinosaur";
 import { drawDunesScene } from "./scenes/dunes";
 import { drawFireballScene } from "./scenes/fireball";
 import { drawForestScene } from "./scenes/forest";
@@ -20,6 +22,8 @@ import { drawOrbitScene } from "./scenes/orbit";
 import { drawPagodaScene } from "./scenes/pagoda";
 import { drawPalmsScene } from "./scenes/palms";
 import { drawPlanetScene } from "./scenes/planet";
+import { drawPowerPlantScene } from "./scenes/power-plant";
+import { drawRadioTelescopeScene } from "./scenes/radio-telescope";
 import { drawRainStreetScene } from "./scenes/rain-street";
 import { drawRidgesScene } from "./scenes/ridges";
 import { drawRoadScene } from "./scenes/road";
@@ -27,6 +31,7 @@ import { drawSeaScene } from "./scenes/sea";
 import { drawSearchlightScene } from "./scenes/searchlight";
 import { drawShellScene } from "./scenes/shell";
 import { drawSkylineScene } from "./scenes/skyline";
+import { drawStadiumScene } from "./scenes/stadium";
 import { drawStageScene } from "./scenes/stage";
 import { drawStairsScene } from "./scenes/stairs";
 import { drawTallShipScene } from "./scenes/tall-ship";
@@ -41,10 +46,12 @@ export const SCENES = {
   bridge: drawBridgeScene,
   castle: drawCastleScene,
   cavern: drawCavernScene,
+  chess: drawChessScene,
   clock: drawClockScene,
   corridor: drawCorridorScene,
   "digital-rain": drawDigitalRainScene,
   diner: drawDinerScene,
+  dinosaur: drawDinosaurScene,
   dunes: drawDunesScene,
   fireball: drawFireballScene,
   forest: drawForestScene,
@@ -59,6 +66,8 @@ export const SCENES = {
   pagoda: drawPagodaScene,
   palms: drawPalmsScene,
   planet: drawPlanetScene,
+  "power-plant": drawPowerPlantScene,
+  "radio-telescope": drawRadioTelescopeScene,
   "rain-street": drawRainStreetScene,
   ridges: drawRidgesScene,
   road: drawRoadScene,
@@ -66,6 +75,7 @@ export const SCENES = {
   searchlight: drawSearchlightScene,
   shell: drawShellScene,
   skyline: drawSkylineScene,
+  stadium: drawStadiumScene,
   stage: drawStageScene,
   stairs: drawStairsScene,
   "tall-ship": drawTallShipScene,

@@ -11,7 +11,7 @@ function drawCavernWall(canvas: Canvas, depth: number): Markup {
   const opening = range(11).map((index): Point => {
     const angle = (index / 10) * Math.PI * 2;
     return [
-      Math.sin(angle) * radius,
+      Math.sin(angle) * radius * canvas.random.getNumber(0.75, 1.25),
       Math.min(390 + Math.cos(angle) * radius * 1.45, 520 + depth * 250),
     ];
   });

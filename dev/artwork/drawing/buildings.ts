@@ -47,7 +47,7 @@ export function drawBuildingRow(
     return [
       drawPath(`M${x} ${facade.y + 1}${roof}`, canvas.getColor(tone)),
       drawRectangle(facade, fill),
-      drawLitWindows(canvas, { ...facade, height: height * 0.45 }, tone * 0.17),
+      drawLitWindows(canvas, { ...facade, height: height * 0.35 }, tone * 0.17),
     ];
   });
 }

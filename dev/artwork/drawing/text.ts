@@ -1,8 +1,8 @@
-import { memoize, sum } from "es-toolkit";
-import { type Font, openSync } from "fontkit";
+import { memoize } from "es-toolkit";
+import { type Font, loadSync } from "opentype.js";
 
 import type { Markup } from "./canvas";
-import { applyTransform, drawPath } from "./shapes";
+import { drawPath } from "./shapes";
 
 const FONT_FILES = {
   medium: "dm-sans/500Medium/DMSans_500Medium.ttf",
@@ -24,16 +24,13 @@ interface TextPlacement {
   color: string;
 }
 
-const loadFont = memoize((fontName: TextStyle["fontName"]): Font => {
-  const font = openSync(require.resolve(`@expo-google-fonts/${FONT_FILES[fontName]}`));
-  if ("fonts" in font) throw new Error(`${FONT_FILES[fontName]} is a font collection`);
-  return font;
-});
+const loadFont = memoize((fontName: TextStyle["fontName"]): Font =>
+  loadSync(require.resolve(`@expo-google-fonts/${FONT_FILES[fontName]}`)),
+);
 
 export function measureTextEm(text: string, { fontName, trackingEm }: TextStyle): number {
-  const font = loadFont(fontName);
-  const run = font.layout(text);
-  return run.advanceWidth / font.unitsPerEm + trackingEm * (run.glyphs.length - 1);
+  // The advance width includes tracking after the last glyph.
+  return loadFont(fontName).getAdvanceWidth(text, 1, { letterSpacing: trackingEm }) - trackingEm;
 }
 
 /** Draws one line centred on x = 0, as glyph outlines so that no system font is involved. */
@@ -42,15 +39,9 @@ export function drawText(
   style: TextStyle,
   { baselineY, fontSize, color }: TextPlacement,
 ): Markup {
-  const font = loadFont(style.fontName);
-  const { glyphs, positions } = font.layout(text);
-  const scale = fontSize / font.unitsPerEm;
-  const advances = positions.map(({ xAdvance }) => xAdvance * scale + style.trackingEm * fontSize);
   const left = (-measureTextEm(text, style) * fontSize) / 2;
-  return glyphs.map((glyph, index) =>
-    applyTransform(
-      { x: left + sum(advances.slice(0, index)), y: baselineY, scale },
-      drawPath(glyph.path.scale(1, -1).toSVG(), color),
-    ),
-  );
+  const outline = loadFont(style.fontName).getPath(text, left, baselineY, fontSize, {
+    letterSpacing: style.trackingEm,
+  });
+  return drawPath(outline.toPathData(2), color);
 }

@@ -28,16 +28,17 @@ function drawBroadleafTree({ random, getColor }: Canvas): Markup {
 
 /** A couple beside a lone tree, above a valley. */
 export function drawHilltopScene(canvas: Canvas): Markup {
+  const side = canvas.random.pickItem([-1, 1]);
   return [
     drawSky(canvas, 0.65, 0),
-    drawSun(canvas, { x: 90, y: 500, radius: canvas.random.getNumber(90, 120) }),
+    drawSun(canvas, { x: 90 * side, y: 500, radius: canvas.random.getNumber(90, 120) }),
     drawClouds(canvas, 120, 380, 0),
     drawRidgeLayers(canvas, 4, { y: 565, amplitude: 60, tone: 0.26, roughness: 0.05 }),
     drawPath(
       "M-800 820C-400 760-300 586-30 586S400 760 800 830V900H-800Z",
       createVerticalGradient(canvas, [0, 0.85], [0.5, 1]),
     ),
-    applyTransform({ x: -75, y: 588, scale: 1.1 }, drawBroadleafTree(canvas)),
-    drawCouple(canvas, { x: 85, y: 602, scale: 1.15 }),
+    applyTransform({ x: -75 * side, y: 588, scale: 1.1 }, drawBroadleafTree(canvas)),
+    drawCouple(canvas, { x: 85 * side, y: 602, scale: 1.15 }),
   ];
 }

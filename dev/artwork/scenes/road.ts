@@ -49,7 +49,7 @@ export function drawRoadScene(canvas: Canvas): Markup {
         drawPath("M3 0L390 410H378Z", createVerticalGradient(canvas, [0, 0], [0.7, 0.4, 0])),
       ),
       drawSeries(8, (progress) =>
-        applyTransform({ x: 0, y: 0, scale: 0.05 * 25 ** progress }, [
+        applyTransform({ x: 0, y: 0, scale: 0.05 * 29 ** progress }, [
           drawPath(UTILITY_POLE, getColor(0.7 + progress * 0.4)),
           drawPath("M-4 250H4L5 310H-5Z", getColor(0.05), 1 - progress),
         ]),

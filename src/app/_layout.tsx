@@ -5,6 +5,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { ActionToast } from "@/components/navigation/action-toast";
 import { RootStack } from "@/components/navigation/root-stack";
+import { useBackgroundWork } from "@/hooks/use-background-work";
 import { useDeviceState } from "@/hooks/use-device-state";
 
 /** A screen that a link opens gets the tabs beneath it, so that it has a back button. */
@@ -12,6 +13,7 @@ export const unstable_settings = { anchor: "(tabs)" };
 
 export default function RootLayout(): ReactNode {
   useDeviceState();
+  useBackgroundWork();
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>

@@ -1,14 +1,18 @@
+import { onlineManager } from "@tanstack/react-query";
 import { useStore } from "jotai";
 
+import { getOtherList } from "@/core/library/library-filter";
 import type { LibraryList } from "@/core/library/library-item";
 import { getTitleKey, type TitleSnapshot } from "@/core/titles/title";
 import { LIST_LABELS } from "@/lib/labels";
 import { useServices } from "@/lib/services";
-import { showToast } from "@/lib/toasts";
+import { actionToastAtom, showToast } from "@/lib/toasts";
 import { addTitle, removeTitle } from "@/store/library-actions";
 import { libraryItemsAtom } from "@/store/library-atoms";
+import { showProgressAtom } from "@/store/show-progress-atoms";
 
 import { useLibraryWrite } from "./use-library-write";
+import { useMarkAllEpisodes } from "./use-mark-all-episodes";
 
 interface ListActions {
   /** Adds `title` to `list`, or moves it there, and confirms with a toast. */
@@ -21,13 +25,27 @@ export function useListActions(): ListActions {
   const store = useStore();
   const { showAlert } = useServices();
   const writeLibrary = useLibraryWrite();
+  const markAllEpisodes = useMarkAllEpisodes();
+
+  function canMarkAllEpisodes({ mediaType, tmdbId }: TitleSnapshot): boolean {
+    return (
+      mediaType === "tv" &&
+      onlineManager.isOnline() &&
+      store.get(showProgressAtom(tmdbId)).status !== "caughtUp"
+    );
+  }
 
   function addToList(title: TitleSnapshot, list: LibraryList): void {
-    const previousList = store.get(libraryItemsAtom).get(getTitleKey(title))?.list;
-    if (previousList !== undefined && previousList !== list) {
-      writeLibrary(() => addTitle(store, title, list), `Moved to ${LIST_LABELS[list]}`);
-    } else if (writeLibrary(() => addTitle(store, title, list))) {
-      showToast(`Added to ${LIST_LABELS[list]}`);
+    const isMove = store.get(libraryItemsAtom).get(getTitleKey(title))?.list === getOtherList(list);
+    const message = `${isMove ? "Moved" : "Added"} to ${LIST_LABELS[list]}`;
+    const isSaved = writeLibrary(() => addTitle(store, title, list), isMove ? message : undefined);
+    if (!isSaved) return;
+
+    if (list === "watched" && canMarkAllEpisodes(title)) {
+      const action = { label: "Mark all episodes", onPress: () => void markAllEpisodes(title) };
+      store.set(actionToastAtom, { message, action });
+    } else if (!isMove) {
+      showToast(message);
     }
   }
 

@@ -17,3 +17,14 @@ export const SORT_FIELD_LABELS: Record<SortField, string> = {
 };
 
 export const LIST_ICONS = { watched: "check_circle", watchlist: "bookmark" } as const;
+
+export const SORT_DIRECTION_OPTIONS = [
+  { isDescending: false, label: "Ascending" },
+  { isDescending: true, label: "Descending" },
+];
+
+export const MEDIA_TYPE_OPTIONS = [
+  { value: null, label: "All" },
+  { value: "movie", label: "Movies" },
+  { value: "tv", label: "Shows" },
+] as const;

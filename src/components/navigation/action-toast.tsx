@@ -2,7 +2,6 @@ import { useSegments } from "expo-router";
 import { useAtom } from "jotai";
 import { type ReactNode, useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -10,6 +9,7 @@ import { Text } from "@/components/ui/text";
 import { TextButton } from "@/components/ui/text-button";
 import { SECOND_MS } from "@/core/dates/durations";
 import { useContentLayout } from "@/hooks/use-content-layout";
+import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
 import { actionToastAtom } from "@/lib/toasts";
 
 const VISIBLE_DURATION_MS = 5 * SECOND_MS;
@@ -20,7 +20,7 @@ const TAB_BAR_HEIGHT = process.env.EXPO_OS === "android" ? 80 : 49;
 function useBottomInset(): number {
   const safeArea = useSafeAreaInsets();
   const hasTabBar = useSegments()[0] === "(tabs)";
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   return Math.max(keyboardHeight, safeArea.bottom + (hasTabBar ? TAB_BAR_HEIGHT : 0));
 }
 

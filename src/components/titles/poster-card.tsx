@@ -47,7 +47,7 @@ export function PosterCard({
         <Link.Trigger>
           <ScalePressable
             aria-label={joinLabel(title.title, captionText, list && LIST_LABELS[list])}
-            onPressIn={() => setPressedTitle(title)}
+            onPressIn={() => setPressedTitle({ ...title, posterWidth: width })}
           >
             <View>
               <Poster title={title} width={width} />

@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
-import Animated, { type CSSAnimationProperties, useReducedMotion } from "react-native-reanimated";
+import Animated, { useReducedMotion } from "react-native-reanimated";
 
 import { mergeClassNames } from "@/lib/merge-class-names";
 
-const PULSE_ANIMATION: CSSAnimationProperties = {
+const PULSE_ANIMATION = {
   animationName: { from: { opacity: 1 }, to: { opacity: 0.5 } },
   animationDuration: "800ms",
   animationDirection: "alternate",
   animationIterationCount: "infinite",
-};
+} as const;
 
 /** Pulses the `SkeletonBlock`s inside it. VoiceOver reads all of them as one "Loading". */
 export function Skeleton(props: ViewProps): ReactNode {

@@ -7,9 +7,9 @@ export interface LibrarySort {
   isDescending: boolean;
 }
 
-/** Returns `field` in its initial direction: ascending for titles, descending for the others. */
-export function getInitialSort(field: SortField): LibrarySort {
-  return { field, isDescending: field !== "title" };
+/** A newly selected `field` starts ascending for titles, and descending for the others. */
+export function selectSortField(sort: LibrarySort, field: SortField): LibrarySort {
+  return field === sort.field ? sort : { field, isDescending: field !== "title" };
 }
 
 /** Null sorts last. The title sort has no value, so that only the title decides. */

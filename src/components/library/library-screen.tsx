@@ -1,0 +1,44 @@
+import { Stack, useFocusEffect } from "expo-router";
+import { useAtomValue, useSetAtom } from "jotai";
+import type { ReactElement, ReactNode } from "react";
+
+import { ScreenList } from "@/components/ui/screen-list";
+import type { LibraryItem } from "@/core/library/library-item";
+import { useSearchBarOptions } from "@/hooks/use-search-bar-options";
+import {
+  libraryQueryAtom,
+  selectNonEmptyListAtom,
+  visibleItemsAtom,
+} from "@/store/library-view-atoms";
+
+import { LibraryControls } from "./library-controls";
+import { LibraryEmptyState } from "./library-empty-state";
+import { LibraryRow } from "./library-row";
+
+function renderRow({ item }: { item: LibraryItem }): ReactElement {
+  return <LibraryRow item={item} />;
+}
+
+export function LibraryScreen(): ReactNode {
+  const items = useAtomValue(visibleItemsAtom);
+  const searchBarOptions = useSearchBarOptions("Search your library", useSetAtom(libraryQueryAtom));
+  useFocusEffect(useSetAtom(selectNonEmptyListAtom));
+
+  return (
+    <>
+      <Stack.Screen
+        options={{
+          headerSearchBarOptions: { ...searchBarOptions, placement: "integratedButton" },
+        }}
+      />
+      <ScreenList
+        data={items}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.mediaType}
+        renderItem={renderRow}
+        ListHeaderComponent={LibraryControls}
+        ListEmptyComponent={LibraryEmptyState}
+      />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { Stack } from "expo-router";
+import { type ReactNode, useRef, useState } from "react";
+import type { SearchBarCommands } from "react-native-screens";
+
+import { ScreenList } from "@/components/ui/screen-list";
+import { getSearchResultKey } from "@/core/titles/search-result";
+import { useSearchBarOptions } from "@/hooks/use-search-bar-options";
+import { useSearchQuery } from "@/hooks/use-search-query";
+import { type SearchResultType, useSearchResults } from "@/hooks/use-search-results";
+
+import { SearchFilters } from "./search-filters";
+import { SearchFooter } from "./search-footer";
+import { SearchPlaceholder } from "./search-placeholder";
+import { SearchResultItem } from "./search-result-item";
+
+export function SearchScreen(): ReactNode {
+  const [text, setText] = useState("");
+  const [resultType, setResultType] = useState<SearchResultType | null>(null);
+  const query = useSearchQuery(text);
+  const search = useSearchResults(query, resultType);
+  const searchBarRef = useRef<SearchBarCommands>(null);
+  const searchBarOptions = useSearchBarOptions("Movies, shows, people", changeText);
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    if (nextText === "") setResultType(null);
+  }
+
+  function repeatSearch(recentQuery: string): void {
+    searchBarRef.current?.setText(recentQuery);
+    setText(recentQuery);
+  }
+
+  // Every state renders inside the one list, because iOS ties the large title to that scroll view.
+  return (
+    <>
+      <Stack.Screen
+        options={{ headerSearchBarOptions: { ...searchBarOptions, ref: searchBarRef } }}
+      />
+      <ScreenList
+        data={search.results}
+        keyExtractor={getSearchResultKey}
+        getItemType={(result) => result.mediaType}
+        renderItem={({ item }) => <SearchResultItem result={item} />}
+        onEndReached={search.paging === "automatic" ? search.loadNextPage : undefined}
+        ListHeaderComponent={
+          query === null ? null : (
+            <SearchFilters
+              resultType={resultType}
+              onChange={setResultType}
+              hasResults={search.results.length > 0}
+            />
+          )
+        }
+        ListEmptyComponent={
+          <SearchPlaceholder query={query} search={search} onSelectQuery={repeatSearch} />
+        }
+        ListFooterComponent={<SearchFooter search={search} />}
+      />
+    </>
+  );
+}

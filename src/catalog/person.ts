@@ -31,7 +31,6 @@ const personDetailSchema = personRowSchema
     biography: optionalTextSchema,
     birthday: optionalDateSchema,
     deathday: optionalDateSchema,
-    place_of_birth: optionalTextSchema,
     combined_credits: z.object({ cast: titleCreditsSchema, crew: titleCreditsSchema }),
   })
   .transform((body): PersonDetail => ({
@@ -40,7 +39,6 @@ const personDetailSchema = personRowSchema
     biography: body.biography,
     birthDate: body.birthday,
     deathDate: body.deathday,
-    birthplace: body.place_of_birth,
     filmography: buildFilmography([...body.combined_credits.cast, ...body.combined_credits.crew]),
   }));
 

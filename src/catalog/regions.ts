@@ -2,20 +2,17 @@ import type { UseQueryOptions } from "@tanstack/react-query";
 import { z } from "zod";
 
 import { settingsSchema } from "@/core/library/settings";
-import type { Region } from "@/core/offers/region";
 
 import type { CatalogClient } from "./catalog-client";
 import type { RequestOptions } from "./request-scheduler";
 import { createResultsSchema } from "./schemas/field-schemas";
 
 const regionsSchema = createResultsSchema(
-  z
-    .object({ iso_3166_1: settingsSchema.shape.region, english_name: z.string().min(1) })
-    .transform((row): Region => ({ code: row.iso_3166_1, name: row.english_name })),
+  z.object({ iso_3166_1: settingsSchema.shape.region }).transform((row) => row.iso_3166_1),
 );
 
-/** Returns the regions for which TMDB has offers. */
-export function fetchRegions(client: CatalogClient, options?: RequestOptions): Promise<Region[]> {
+/** Returns the country codes for which TMDB has offers. */
+function fetchRegions(client: CatalogClient, options?: RequestOptions): Promise<string[]> {
   return client.request(
     regionsSchema,
     (signal) => client.api.GET("/watch/providers/regions", { signal }),
@@ -23,6 +20,6 @@ export function fetchRegions(client: CatalogClient, options?: RequestOptions): P
   );
 }
 
-export function getRegionsQueryOptions(client: CatalogClient): UseQueryOptions<Region[]> {
+export function getRegionsQueryOptions(client: CatalogClient): UseQueryOptions<string[]> {
   return { queryKey: ["regions"], queryFn: ({ signal }) => fetchRegions(client, { signal }) };
 }

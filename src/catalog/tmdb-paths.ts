@@ -21,7 +21,6 @@ export interface TmdbPaths {
   "/trending/all/week": Endpoint<{ query?: never }>;
   "/movie/{id}": Endpoint<DetailParameters>;
   "/tv/{id}": Endpoint<DetailParameters>;
-  "/tv/{id}/season/{season}": Endpoint<{ path: { id: number; season: number } }>;
   "/{mediaType}/{id}/recommendations": Endpoint<{ path: { mediaType: MediaType; id: number } }>;
   "/person/{id}": Endpoint<DetailParameters>;
   "/collection/{id}": Endpoint<{ path: { id: number } }>;

@@ -31,15 +31,8 @@ export function toEpisode(row: z.infer<typeof episodeRowSchema>): Episode {
 export const episodeSchema = episodeRowSchema.transform(toEpisode);
 
 export const seasonSummarySchema = z
-  .object({
-    season_number: z.int().nonnegative(),
-    name: optionalTextSchema,
-    episode_count: z.int().catch(0),
-    air_date: optionalDateSchema,
-  })
+  .object({ season_number: z.int().nonnegative(), episode_count: z.int().catch(0) })
   .transform((row): SeasonSummary => ({
     season: row.season_number,
-    name: row.name ?? `Season ${row.season_number}`,
     episodeCount: row.episode_count,
-    airDate: row.air_date,
   }));

@@ -12,6 +12,7 @@ export interface Credit {
 export interface CreditedPerson extends PersonSummary {
   roles: readonly string[];
   isCast: boolean;
+  isCrew: boolean;
 }
 
 /** TMDB gives crew no billing order, so these jobs come first, in this order. */
@@ -42,15 +43,21 @@ function getJobRank({ role }: Credit): number {
 export function mergeCredits(cast: readonly Credit[], crew: readonly Credit[]): CreditedPerson[] {
   const peopleById = new Map<number, CreditedPerson>();
 
-  function addCredit({ person, role }: Credit, isCast: boolean): void {
-    const entry = peopleById.get(person.personId) ?? { ...person, roles: [], isCast };
+  function addCredit({ person, role }: Credit, flag: "isCast" | "isCrew"): void {
+    const entry = peopleById.get(person.personId) ?? {
+      ...person,
+      roles: [],
+      isCast: false,
+      isCrew: false,
+    };
     entry.roles = appendRole(entry.roles, role);
+    entry[flag] = true;
     peopleById.set(person.personId, entry);
   }
 
   const rankedCrew = [...crew].sort((left, right) => getJobRank(left) - getJobRank(right));
-  for (const credit of cast) addCredit(credit, true);
-  for (const credit of rankedCrew) addCredit(credit, false);
+  for (const credit of cast) addCredit(credit, "isCast");
+  for (const credit of rankedCrew) addCredit(credit, "isCrew");
   return [...peopleById.values()];
 }
 

@@ -1,5 +1,6 @@
+import type { LibraryItem } from "@/core/library/library-item";
 import { sortByReleaseDate } from "@/core/titles/release-order";
-import { getTitleKey, type TitleKey, type TitleSummary } from "@/core/titles/title";
+import { getTitleKey, type MediaType, type TitleKey, type TitleSummary } from "@/core/titles/title";
 
 import { appendRole } from "./roles";
 
@@ -23,4 +24,16 @@ export function buildFilmography(credits: readonly TitleCredit[]): FilmographyEn
     entriesByKey.set(titleKey, entry);
   }
   return sortByReleaseDate(entriesByKey.values(), "descending");
+}
+
+export type FilmographyFilter = "all" | MediaType | "library";
+
+export function filterFilmography(
+  entries: readonly FilmographyEntry[],
+  filter: FilmographyFilter,
+  libraryItems: ReadonlyMap<TitleKey, LibraryItem>,
+): readonly FilmographyEntry[] {
+  if (filter === "all") return entries;
+  if (filter === "library") return entries.filter((entry) => libraryItems.has(getTitleKey(entry)));
+  return entries.filter((entry) => entry.mediaType === filter);
 }

@@ -13,6 +13,5 @@ export interface PersonDetail extends PersonSummary {
   biography: string | null;
   birthDate: CalendarDate | null;
   deathDate: CalendarDate | null;
-  birthplace: string | null;
   filmography: FilmographyEntry[];
 }

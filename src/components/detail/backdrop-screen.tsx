@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
+import Animated, { useAnimatedScrollHandler, useSharedValue } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useContentLayout } from "@/hooks/use-content-layout";
+
+import { type Artwork, Backdrop } from "./backdrop";
+import { FadingHeader } from "./fading-header";
+
+const BACKDROP_HEIGHT_RATIO = 0.58;
+
+/** The height of the navigation bar plus that of a typical `heading`. */
+const HEADING_CLEARANCE = 130;
+
+interface BackdropScreenProps {
+  /** Fades into the navigation header on scroll. */
+  title: string;
+  artwork: Artwork | undefined;
+  /** Shown over the bottom of the backdrop. It grows upward, so it does not move `children`. */
+  heading: ReactNode;
+  children: ReactNode;
+}
+
+/** A scrolling screen that starts with a backdrop under a transparent header. */
+export function BackdropScreen({
+  title,
+  artwork,
+  heading,
+  children,
+}: BackdropScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { sideInset } = useContentLayout();
+  const backdropHeight = Math.round(useWindowDimensions().height * BACKDROP_HEIGHT_RATIO);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
+
+  return (
+    <>
+      <FadingHeader
+        title={title}
+        scrollOffset={scrollOffset}
+        opaqueOffset={backdropHeight - insets.top - HEADING_CLEARANCE}
+      />
+      <Animated.ScrollView onScroll={handleScroll} contentInsetAdjustmentBehavior="never">
+        <Backdrop artwork={artwork} height={backdropHeight} scrollOffset={scrollOffset} />
+        <View style={{ paddingHorizontal: sideInset, paddingBottom: insets.bottom + 24 }}>
+          <View
+            className="justify-end px-4 pb-4"
+            style={{ minHeight: backdropHeight, paddingTop: insets.top + 56 }}
+          >
+            {heading}
+          </View>
+          {children}
+        </View>
+      </Animated.ScrollView>
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { useAtomValue, useStore } from "jotai";
+import { useState } from "react";
+
+import { getTitleKey, type TitleRef } from "@/core/titles/title";
+import { titleMetadataAtom } from "@/store/title-metadata-atoms";
+
+import { useLibraryItem } from "./use-library-item";
+import { pressedTitleAtom, type TitlePreview } from "./use-open-title";
+
+/**
+ * Returns what is known about a title without a request: the pressed card's data, or else its
+ * library record. Key the calling component by the title.
+ */
+export function useTitlePreview(titleRef: TitleRef): TitlePreview | undefined {
+  const store = useStore();
+  const titleKey = getTitleKey(titleRef);
+  const item = useLibraryItem(titleRef);
+  const metadata = useAtomValue(titleMetadataAtom(titleKey));
+
+  // Read once, so that it outlasts a press on another card and the title's removal.
+  const [initialPreview] = useState<TitlePreview | undefined>(() => {
+    const pressedTitle = store.get(pressedTitleAtom);
+    return pressedTitle && getTitleKey(pressedTitle) === titleKey ? pressedTitle : item;
+  });
+
+  const preview = initialPreview ?? item;
+  if (!preview) return undefined;
+  return { backdropPath: metadata?.backdropPath, genreIds: metadata?.genreIds, ...preview };
+}

@@ -75,7 +75,7 @@ export async function fetchItemMetadata(
   store: AppStore,
   client: CatalogClient,
   item: LibraryItem,
-  options: RequestOptions,
+  options?: RequestOptions,
 ): Promise<MetadataUpdate> {
   const now = store.get(environmentAtom).getCurrentTime();
   const { region } = store.get(settingsAtom);

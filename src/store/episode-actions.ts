@@ -5,10 +5,9 @@ import {
   getUnmarkChanges,
   type ShowState,
 } from "@/core/episodes/mark-changes";
-import type { LibraryItem } from "@/core/library/library-item";
 import type { RecordChange } from "@/core/records/record";
 import { createItemChange } from "@/core/records/record-changes";
-import { getTitleKey, type TitleSnapshot } from "@/core/titles/title";
+import { getTitleKey, type TitleRef, type TitleSnapshot } from "@/core/titles/title";
 
 import type { AppStore } from "./app-store";
 import { episodeMarksAtom, libraryItemsAtom } from "./library-atoms";
@@ -65,8 +64,9 @@ export function unmarkEpisodes(
 /** A stopped show keeps its marks and is hidden from Continue watching and Upcoming. */
 export function setShowStopped(
   store: AppStore,
-  item: LibraryItem,
+  show: TitleRef,
   isStopped: boolean,
 ): RecordChange[] {
-  return writeRecords(store, [createItemChange({ ...item, isStopped })]);
+  const item = store.get(libraryItemsAtom).get(getTitleKey(show));
+  return item ? writeRecords(store, [createItemChange({ ...item, isStopped })]) : [];
 }

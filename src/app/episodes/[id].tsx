@@ -3,13 +3,10 @@ import type { ReactNode } from "react";
 
 import { EpisodeTracker } from "@/components/episodes/episode-tracker";
 import { NotFoundScreen } from "@/components/navigation/not-found-screen";
-import { tmdbIdSchema } from "@/core/titles/title";
+import { idParamsSchema } from "@/lib/route-params";
 
 export default function EpisodesRoute(): ReactNode {
-  const { data: tmdbId } = tmdbIdSchema.safeParse(Number(useLocalSearchParams().id));
-  return tmdbId === undefined ? (
-    <NotFoundScreen />
-  ) : (
-    <EpisodeTracker key={tmdbId} tmdbId={tmdbId} />
-  );
+  const params = idParamsSchema.safeParse(useLocalSearchParams());
+  if (!params.success) return <NotFoundScreen />;
+  return <EpisodeTracker key={params.data.id} tmdbId={params.data.id} />;
 }

@@ -47,6 +47,13 @@ describe("counts", () => {
     expect(computeShowProgress(episodeList, marks, TODAY).watchedCount).toBe(1);
   });
 
+  it("distinguishes episodes that have no id", () => {
+    const episodes = [1, 2].map((episode) => createEpisode(1, episode, { episodeId: null }));
+    const marks = createMarks(1, [1], { episodeId: null });
+    const progress = computeShowProgress(createEpisodeList({ season: 1, episodes }), marks, TODAY);
+    expect(progress).toMatchObject({ watchedCount: 1, nextEpisode: { episode: 2 } });
+  });
+
   it("keeps the total when the specials fail to load", () => {
     const episodeList = createEpisodeList({ season: 0, episodes: null }, createAiredSeason(1, 2));
     expect(computeShowProgress(episodeList, [], TODAY).totalAired).toBe(2);

@@ -11,7 +11,7 @@ import {
   getRegularSeasons,
   getUpcomingEpisodes,
 } from "./episode-list";
-import { getMarkedEpisodeIds, renumberMark, resolveMarks } from "./marked-episodes";
+import { createMarkedPredicate, renumberMark, resolveMarks } from "./marked-episodes";
 import type { ShowProgress, ShowStatus } from "./show-progress";
 
 const EMPTY_EPISODE_LIST: EpisodeList = { hasEnded: false, seasons: [] };
@@ -63,14 +63,13 @@ export function computeShowProgress(
   const isTotalKnown = episodeList !== null && missingSeasons.length === 0;
 
   const resolvedMarks = resolveMarks(list, marks);
-  const markedIds = getMarkedEpisodeIds(resolvedMarks);
+  const isMarked = createMarkedPredicate(resolvedMarks);
   const regularMarks = resolvedMarks.map(renumberMark).filter((mark) => !isSpecial(mark));
   const highestMark = findHighestMark(regularMarks);
   const latestMark = maxBy(regularMarks, getActivityTime);
 
-  const isUnmarked = ({ episodeId }: Episode): boolean => !markedIds.has(episodeId);
   const airedEpisodes = getAiredEpisodes(list, today);
-  const unmarkedEpisodes = airedEpisodes.filter(isUnmarked);
+  const unmarkedEpisodes = airedEpisodes.filter((episode) => !isMarked(episode));
   const upcomingEpisodes = getUpcomingEpisodes(list, today);
   const lastAiredSeason = airedEpisodes.at(-1)?.season ?? 0;
 
@@ -86,7 +85,7 @@ export function computeShowProgress(
       missingSeasons,
     ),
     nextAirDate: upcomingEpisodes.find(({ airDate }) => airDate > today)?.airDate ?? null,
-    upcomingEpisodes: upcomingEpisodes.filter(isUnmarked),
+    upcomingEpisodes: upcomingEpisodes.filter((episode) => !isMarked(episode)),
     announcedSeason: seasons.find(({ season }) => season > lastAiredSeason)?.season ?? null,
     hasEnded: list.hasEnded,
     knownSeasonCount: seasons.length,

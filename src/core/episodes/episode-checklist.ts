@@ -5,7 +5,7 @@ import type { EpisodeMark } from "@/core/records/record";
 
 import { compareEpisodes, type Episode, type EpisodeRef, isSpecial } from "./episode";
 import { type EpisodeList, getAiredEpisodes } from "./episode-list";
-import { getMarkedEpisodeIds, resolveMarks } from "./marked-episodes";
+import { createMarkedPredicate, resolveMarks } from "./marked-episodes";
 
 export interface ChecklistEntry {
   episode: Episode;
@@ -28,13 +28,13 @@ export function createChecklist(
   marks: readonly EpisodeMark[],
   today: CalendarDate,
 ): SeasonChecklist[] {
-  const markedIds = getMarkedEpisodeIds(resolveMarks(episodeList, marks));
+  const isMarked = createMarkedPredicate(resolveMarks(episodeList, marks));
   const airedEpisodes = new Set(getAiredEpisodes(episodeList, today));
 
   const createEntry = (episode: Episode): ChecklistEntry => ({
     episode,
     isAired: isSpecial(episode) ? (episode.airDate ?? today) <= today : airedEpisodes.has(episode),
-    isMarked: markedIds.has(episode.episodeId),
+    isMarked: isMarked(episode),
   });
 
   const [specials, regularSeasons] = partition(episodeList.seasons, isSpecial);

@@ -4,8 +4,8 @@ export const episodeRefSchema = z.object({ season: z.int(), episode: z.int() });
 export type EpisodeRef = z.infer<typeof episodeRefSchema>;
 
 export const storedEpisodeSchema = episodeRefSchema.extend({
-  /** TMDB's id, which survives renumbering. */
-  episodeId: z.int(),
+  /** TMDB's id, which survives renumbering. Null when unknown. */
+  episodeId: z.int().nullable(),
   name: z.string(),
   airDate: z.string().nullable(),
   runtimeMinutes: z.number().nullable(),

@@ -8,15 +8,9 @@ import {
 } from "@/core/records/record-changes";
 import type { TitleSnapshot } from "@/core/titles/title";
 
-import type { Episode } from "./episode";
+import { type Episode, formatEpisodeCode } from "./episode";
 import type { EpisodeList } from "./episode-list";
-import {
-  getMarkedEpisodeIds,
-  isRenumbered,
-  renumberMark,
-  type ResolvedMark,
-  resolveMarks,
-} from "./marked-episodes";
+import { isRenumbered, renumberMark, type ResolvedMark, resolveMarks } from "./marked-episodes";
 
 /** A show's state before an action. */
 export interface ShowState {
@@ -59,12 +53,13 @@ export function getMarkChanges(
   time: ActionTime,
 ): RecordChange[] {
   const resolvedMarks = resolveMarks(state.episodeList, state.marks);
-  const markedIds = getMarkedEpisodeIds(resolvedMarks);
+  const markedCodes = new Set(resolvedMarks.map(renumberMark).map(formatEpisodeCode));
   const episodes = checkedEpisode ? [...bulkEpisodes, checkedEpisode] : bulkEpisodes;
   const markChanges = episodes
-    .filter(({ episodeId }) => !markedIds.has(episodeId))
-    .map(({ season, episode, episodeId }) => {
-      const watchedAt = episodeId === checkedEpisode?.episodeId ? time.now : null;
+    .filter((episode) => !markedCodes.has(formatEpisodeCode(episode)))
+    .map((selected) => {
+      const { season, episode, episodeId } = selected;
+      const watchedAt = selected === checkedEpisode ? time.now : null;
       return createMarkChange({ tmdbId: state.show.tmdbId, season, episode, episodeId, watchedAt });
     });
   return [...getItemChanges(state, time), ...getRenumberingChanges(resolvedMarks), ...markChanges];
@@ -72,8 +67,8 @@ export function getMarkChanges(
 
 /** Returns the changes that unmark `episodes` and no others. */
 export function getUnmarkChanges(state: ShowState, episodes: readonly Episode[]): RecordChange[] {
-  const episodeIds = new Set(episodes.map(({ episodeId }) => episodeId));
+  const codes = new Set(episodes.map(formatEpisodeCode));
   return resolveMarks(state.episodeList, state.marks)
-    .filter(({ episode }) => episode !== null && episodeIds.has(episode.episodeId))
+    .filter((resolvedMark) => codes.has(formatEpisodeCode(renumberMark(resolvedMark))))
     .map(({ mark }) => createMarkTombstone(mark));
 }

@@ -21,7 +21,9 @@ export function resolveMarks(
 ): ResolvedMark[] {
   const episodes = episodeList ? listEpisodes(episodeList) : [];
   const episodesById = new Map<number | null, Episode>();
-  for (const episode of episodes) episodesById.set(episode.episodeId, episode);
+  for (const episode of episodes) {
+    if (episode.episodeId !== null) episodesById.set(episode.episodeId, episode);
+  }
   const getEpisodesByCode = once(() => keyBy(episodes, formatEpisodeCode));
 
   return marks.map((mark) => ({
@@ -31,12 +33,12 @@ export function resolveMarks(
   }));
 }
 
-export function getMarkedEpisodeIds(resolvedMarks: ResolvedMark[]): ReadonlySet<number> {
-  const episodeIds = new Set<number>();
-  for (const { episode } of resolvedMarks) {
-    if (episode) episodeIds.add(episode.episodeId);
-  }
-  return episodeIds;
+/** Returns a predicate for the episode objects of the list that the marks were resolved against. */
+export function createMarkedPredicate(
+  resolvedMarks: ResolvedMark[],
+): (episode: Episode) => boolean {
+  const markedEpisodes = new Set(resolvedMarks.map(({ episode }) => episode));
+  return (episode) => markedEpisodes.has(episode);
 }
 
 export function isRenumbered({ mark, episode }: ResolvedMark): boolean {

@@ -67,6 +67,12 @@ describe("mergeSeasons", () => {
     ]);
   });
 
+  it("reports a season as missing when its response has no valid episode", () => {
+    expect(mergeSeasons([], [{ season: 1, episodes: [] }], [summary])).toEqual([
+      { season: 1, episodes: null },
+    ]);
+  });
+
   it("drops a season that TMDB no longer lists", () => {
     expect(mergeSeasons([storedSeason], [], [])).toEqual([]);
   });

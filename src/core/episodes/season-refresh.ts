@@ -36,8 +36,10 @@ export function getSeasonsToRequest(
   return [...changeableSeasons, ...range(latestSeason, latestSeason + remainingCount)];
 }
 
+/** Returns null unless the season has at least one episode. */
 function findEpisodes(seasons: Season[], seasonNumber: number): Episode[] | null {
-  return seasons.find(({ season }) => season === seasonNumber)?.episodes ?? null;
+  const episodes = seasons.find(({ season }) => season === seasonNumber)?.episodes;
+  return episodes?.length ? episodes : null;
 }
 
 /** Returns the numbers of the seasons whose episode count differs from the stored one. */
@@ -58,8 +60,7 @@ export function mergeSeasons(
 ): Season[] {
   return sortBy(summaries, ["season"]).map(({ season, episodeCount }) => {
     if (episodeCount === 0) return { season, episodes: [] };
-    const storedEpisodes = findEpisodes(storedSeasons, season);
-    const fallbackEpisodes = storedEpisodes?.length ? storedEpisodes : null;
-    return { season, episodes: findEpisodes(fetchedSeasons, season) ?? fallbackEpisodes };
+    const episodes = findEpisodes(fetchedSeasons, season) ?? findEpisodes(storedSeasons, season);
+    return { season, episodes };
   });
 }

@@ -1,0 +1,94 @@
+import { listEpisodes } from "@/core/episodes/episode-list";
+import { saveTitleMetadata } from "@/store/save-title-metadata";
+
+import { createCatalogStandIn } from "../../dev/catalog/catalog-stand-in";
+import { createItem } from "../../tests/support/recommendation-fixtures";
+import { ARRIVAL, DARK } from "../../tests/support/record-fixtures";
+import { createStubCatalog } from "../../tests/support/stub-catalog";
+import { TestDevice } from "../../tests/support/test-device";
+import { fetchItemMetadata, fetchShowMetadata } from "./fetch-title-metadata";
+
+const ONE_PIECE_ID = 37854;
+
+function getAppendedResources(request: Request | undefined): string[] {
+  return new URL(request?.url ?? "").searchParams.get("append_to_response")?.split(",") ?? [];
+}
+
+/** `failingResource` makes every request that appends it fail with HTTP 500. */
+function createFixture(failingResource = "") {
+  const { store, now } = new TestDevice();
+  const standIn = createCatalogStandIn({ getCurrentTime: () => now });
+  const { client, requests } = createStubCatalog((request) =>
+    failingResource && getAppendedResources(request).includes(failingResource)
+      ? new Response(null, { status: 500 })
+      : standIn.app.fetch(request),
+  );
+  return { store, standIn, client, requests };
+}
+
+describe("fetchShowMetadata", () => {
+  it("loads a show and all of its episodes in one request", async () => {
+    const { store, client, requests } = createFixture();
+    const { episodeList } = await fetchShowMetadata(store, client, DARK.tmdbId);
+    expect(episodeList.seasons.map(({ episodes }) => episodes?.length)).toEqual([10, 8, 8]);
+    expect(requests).toHaveLength(1);
+  });
+
+  it("loads the seasons that exceed TMDB's append limit in a second request", async () => {
+    const { store, client, requests } = createFixture();
+    const { episodeList } = await fetchShowMetadata(store, client, ONE_PIECE_ID);
+    expect(listEpisodes(episodeList)).toHaveLength(1155);
+    expect(requests).toHaveLength(2);
+  });
+
+  it("reports the seasons of a failed second request as missing", async () => {
+    const { store, client } = createFixture("season/22");
+    const { episodeList } = await fetchShowMetadata(store, client, ONE_PIECE_ID);
+    const missingSeasons = episodeList.seasons.filter(({ episodes }) => episodes === null);
+    expect(missingSeasons.map(({ season }) => season)).toEqual([19, 20, 21, 22]);
+  });
+
+  it("does not request finished seasons again", async () => {
+    const { store, client, requests } = createFixture();
+    saveTitleMetadata(store, [await fetchShowMetadata(store, client, DARK.tmdbId)]);
+    await fetchShowMetadata(store, client, DARK.tmdbId);
+    expect(getAppendedResources(requests[1]).slice(0, 3)).toEqual([
+      "watch/providers",
+      "season/3",
+      "season/4",
+    ]);
+  });
+
+  it("adds a new season to the stored ones with one request", async () => {
+    const { store, standIn, client, requests } = createFixture();
+    saveTitleMetadata(store, [await fetchShowMetadata(store, client, DARK.tmdbId)]);
+    standIn.addAiredSeason(DARK.tmdbId);
+    const { episodeList } = await fetchShowMetadata(store, client, DARK.tmdbId);
+    expect(episodeList.seasons.map(({ episodes }) => episodes?.length)).toEqual([10, 8, 8, 8]);
+    expect(requests).toHaveLength(2);
+  });
+});
+
+describe("fetchItemMetadata", () => {
+  it("includes the offers of a Watchlist movie", async () => {
+    const { store, client } = createFixture();
+    const { metadata } = await fetchItemMetadata(
+      store,
+      client,
+      createItem(ARRIVAL.tmdbId, { list: "watchlist" }),
+    );
+    expect(metadata).toMatchObject({ runtimeMinutes: 116, streaming: { region: "US" } });
+  });
+
+  it("omits the offers of a Watched movie", async () => {
+    const { store, client } = createFixture();
+    const { metadata } = await fetchItemMetadata(store, client, createItem(ARRIVAL.tmdbId));
+    expect(metadata).toMatchObject({ runtimeMinutes: 116, streaming: null });
+  });
+
+  it("returns empty metadata for a title that TMDB has deleted", async () => {
+    const { store, client } = createFixture();
+    const { metadata } = await fetchItemMetadata(store, client, createItem(404_404_404));
+    expect(metadata).toMatchObject({ runtimeMinutes: null, genreIds: [] });
+  });
+});

@@ -1,0 +1,130 @@
+import { range } from "es-toolkit";
+
+import { DAY_MS, MINUTE_MS, SECOND_MS } from "@/core/dates/durations";
+import { getTitleKey, type TitleRef } from "@/core/titles/title";
+import type { TitleMetadata } from "@/core/titles/title-metadata";
+import { addTitle, addTitles, removeTitle, updateSettings } from "@/store/library-actions";
+import { showProgressAtom } from "@/store/show-progress-atoms";
+import { titleMetadataAtom, titleMetadataLookupAtom } from "@/store/title-metadata-atoms";
+
+import { type CatalogStandIn, createCatalogStandIn } from "../../dev/catalog/catalog-stand-in";
+import { createTitle } from "../../tests/support/recommendation-fixtures";
+import { ARRIVAL, DARK } from "../../tests/support/record-fixtures";
+import { createStubCatalog } from "../../tests/support/stub-catalog";
+import { TestDevice } from "../../tests/support/test-device";
+import { startMetadataJob } from "./metadata-job";
+
+const GENERATED_MOVIES = range(160).map((index) => createTitle(9_000_000 + index));
+
+let device: TestDevice;
+let standIn: CatalogStandIn;
+let catalog: ReturnType<typeof createStubCatalog>;
+let failingPath: string | null;
+let stopJob: () => void;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  device = new TestDevice();
+  standIn = createCatalogStandIn({ getCurrentTime: () => device.now });
+  failingPath = null;
+  catalog = createStubCatalog((request) =>
+    new URL(request.url).pathname === failingPath
+      ? new Response(null, { status: 500 })
+      : standIn.app.fetch(request),
+  );
+  stopJob = startMetadataJob(device.store, catalog.client);
+});
+
+afterEach(() => {
+  stopJob();
+  jest.useRealTimers();
+});
+
+function getMetadata(title: TitleRef): TitleMetadata | null {
+  return device.store.get(titleMetadataAtom(getTitleKey(title)));
+}
+
+async function runJob(durationMs = 2 * SECOND_MS): Promise<void> {
+  await jest.advanceTimersByTimeAsync(durationMs);
+}
+
+it("loads the episode list of an added show", async () => {
+  addTitle(device.store, DARK, "watchlist");
+  await runJob();
+  expect(device.store.get(showProgressAtom(DARK.tmdbId)).totalAired).toBe(26);
+});
+
+it("requests a title once while its metadata is current", async () => {
+  addTitle(device.store, ARRIVAL, "watchlist");
+  await runJob(60 * MINUTE_MS);
+  expect(catalog.requests).toHaveLength(1);
+});
+
+it("finds a new season without the show being opened", async () => {
+  addTitle(device.store, DARK, "watched");
+  await runJob();
+  device.now += 30 * DAY_MS;
+  standIn.addAiredSeason(DARK.tmdbId);
+  await runJob(15 * MINUTE_MS);
+  expect(device.store.get(showProgressAtom(DARK.tmdbId)).knownSeasonCount).toBe(4);
+});
+
+it("refreshes offers when the region changes", async () => {
+  addTitle(device.store, ARRIVAL, "watchlist");
+  await runJob();
+  updateSettings(device.store, { region: "GB" });
+  await runJob();
+  expect(getMetadata(ARRIVAL)?.streaming?.region).toBe("GB");
+});
+
+it("fills the other titles when one fails", async () => {
+  failingPath = "/3/tv/70523";
+  addTitles(device.store, [DARK, ARRIVAL], "watchlist");
+  await runJob();
+  expect(getMetadata(ARRIVAL)?.runtimeMinutes).toBe(116);
+});
+
+it("retries a failed title after 15 minutes", async () => {
+  failingPath = "/3/movie/329865";
+  addTitle(device.store, ARRIVAL, "watchlist");
+  await runJob(16 * MINUTE_MS);
+  expect(catalog.requests).toHaveLength(2);
+});
+
+it("sends one batch a minute during an outage", async () => {
+  standIn.setFault("server-error");
+  addTitles(device.store, GENERATED_MOVIES, "watched");
+  await runJob(MINUTE_MS);
+  expect(catalog.requests).toHaveLength(16);
+});
+
+it("sends one batch a minute while storage is full", async () => {
+  addTitles(device.store, GENERATED_MOVIES, "watched");
+  device.failWritesAfter(0);
+  await runJob(MINUTE_MS);
+  expect(catalog.requests).toHaveLength(16);
+});
+
+it("notifies subscribers once per batch of 16 titles", async () => {
+  const listener = jest.fn();
+  device.store.sub(titleMetadataLookupAtom, listener);
+  addTitles(device.store, GENERATED_MOVIES, "watched");
+  await runJob(MINUTE_MS);
+  expect(listener).toHaveBeenCalledTimes(10);
+});
+
+it("sends nothing after it is stopped", async () => {
+  addTitle(device.store, ARRIVAL, "watchlist");
+  stopJob();
+  await runJob();
+  expect(catalog.requests).toEqual([]);
+});
+
+it("removes the stored values of removed titles when it starts", async () => {
+  addTitles(device.store, [DARK, ARRIVAL], "watchlist");
+  await runJob();
+  removeTitle(device.store, DARK);
+  stopJob();
+  stopJob = startMetadataJob(device.store, catalog.client);
+  expect(device.openStorage("library-metadata").getAllKeys()).toEqual(["movie-329865"]);
+});

@@ -1,0 +1,139 @@
+import { formatEpisodeCode } from "@/core/episodes/episode";
+import { getMarkedEpisodes } from "@/core/episodes/episode-checklist";
+import type { LibraryItem } from "@/core/library/library-item";
+import { getTitleKey } from "@/core/titles/title";
+
+import { createAiredSeason, createEpisode } from "../../tests/support/episode-fixtures";
+import { DARK } from "../../tests/support/record-fixtures";
+import { createShowDevice, saveSeasons } from "../../tests/support/show-device";
+import type { AppStore } from "./app-store";
+import { markEpisode, markEpisodes, setShowStopped, unmarkEpisodes } from "./episode-actions";
+import { checklistAtom } from "./episode-tracker-atoms";
+import { addTitle, removeTitle } from "./library-actions";
+import { episodeMarksAtom, libraryItemAtom } from "./library-atoms";
+import { writeRecords } from "./write-records";
+
+const S1E1 = createEpisode(1, 1);
+const S1E2 = createEpisode(1, 2);
+const S1E3 = createEpisode(1, 3);
+
+let store: AppStore;
+let now: number;
+
+beforeEach(() => {
+  ({ store, now } = createShowDevice(DARK, createAiredSeason(1, 3)));
+});
+
+function getItem(): LibraryItem | undefined {
+  return store.get(libraryItemAtom(getTitleKey(DARK)));
+}
+
+function getCheckedCodes(): string[] | undefined {
+  return store.get(checklistAtom(DARK.tmdbId))?.flatMap(getMarkedEpisodes).map(formatEpisodeCode);
+}
+
+describe("markEpisode", () => {
+  it("adds a show that is not in the library to Watched", () => {
+    markEpisode(store, DARK, S1E1);
+    expect(getItem()?.list).toBe("watched");
+  });
+
+  it("moves a Watchlist show to Watched", () => {
+    addTitle(store, DARK, "watchlist");
+    markEpisode(store, DARK, S1E1);
+    expect(getItem()?.list).toBe("watched");
+  });
+
+  it("does not rewrite the item of a show in Watched", () => {
+    addTitle(store, DARK, "watched");
+    const item = getItem();
+    markEpisode(store, DARK, S1E1);
+    expect(getItem()).toBe(item);
+  });
+
+  it("resumes a stopped show", () => {
+    markEpisode(store, DARK, S1E1);
+    setShowStopped(store, DARK, true);
+    markEpisode(store, DARK, S1E2);
+    expect(getItem()?.isStopped).toBe(false);
+  });
+
+  it("records a watch time for the checked episode only", () => {
+    markEpisode(store, DARK, S1E2, [S1E1]);
+    expect(store.get(episodeMarksAtom(DARK.tmdbId))).toMatchObject([
+      { episode: 1, episodeId: 10_001, watchedAt: null },
+      { episode: 2, episodeId: 10_002, watchedAt: now },
+    ]);
+  });
+
+  it("returns changes that undo the marks and the move", () => {
+    addTitle(store, DARK, "watchlist");
+    writeRecords(store, markEpisode(store, DARK, S1E2, [S1E1]));
+    expect(getCheckedCodes()).toEqual([]);
+    expect(getItem()?.list).toBe("watchlist");
+  });
+});
+
+it("keeps the watch time of an episode that is marked again in bulk", () => {
+  markEpisode(store, DARK, S1E1);
+  markEpisodes(store, DARK, [S1E1]);
+  expect(store.get(episodeMarksAtom(DARK.tmdbId))).toMatchObject([{ watchedAt: now }]);
+});
+
+it("unmarks no other episode than the given one", () => {
+  markEpisodes(store, DARK, [S1E1, S1E2, S1E3]);
+  unmarkEpisodes(store, DARK, [S1E2]);
+  expect(getCheckedCodes()).toEqual(["S1E1", "S1E3"]);
+});
+
+it("keeps the marks of a stopped show", () => {
+  markEpisode(store, DARK, S1E1);
+  setShowStopped(store, DARK, true);
+  expect(getCheckedCodes()).toEqual(["S1E1"]);
+});
+
+it("keeps the mark of an episode that TMDB removes", () => {
+  markEpisode(store, DARK, S1E3);
+  saveSeasons(store, DARK, createAiredSeason(1, 2));
+  expect(store.get(episodeMarksAtom(DARK.tmdbId))).toMatchObject([{ episode: 3 }]);
+});
+
+describe("a removed show", () => {
+  beforeEach(() => {
+    markEpisode(store, DARK, S1E1);
+    removeTitle(store, DARK);
+  });
+
+  it("hides its marks", () => {
+    expect(getCheckedCodes()).toEqual([]);
+  });
+
+  it("regains its marks when it is added again", () => {
+    addTitle(store, DARK, "watchlist");
+    expect(getCheckedCodes()).toEqual(["S1E1"]);
+  });
+});
+
+describe("after TMDB inserts an episode before a marked one", () => {
+  const insertedEpisode = createEpisode(1, 1, { episodeId: 99 });
+  const renumberedEpisode = { ...S1E1, episode: 2 };
+
+  beforeEach(() => {
+    markEpisode(store, DARK, S1E1);
+    saveSeasons(store, DARK, { season: 1, episodes: [insertedEpisode, renumberedEpisode] });
+  });
+
+  it("shows the mark at the new number", () => {
+    expect(getCheckedCodes()).toEqual(["S1E2"]);
+  });
+
+  it("keeps the mark when the inserted episode is marked", () => {
+    markEpisode(store, DARK, insertedEpisode);
+    expect(getCheckedCodes()).toEqual(["S1E1", "S1E2"]);
+  });
+
+  it("unmarks the renumbered episode", () => {
+    unmarkEpisodes(store, DARK, [renumberedEpisode]);
+    expect(getCheckedCodes()).toEqual([]);
+  });
+});

@@ -8,7 +8,7 @@ import { drawBackdrop, drawPoster, drawStill } from "./title-images";
  */
 export const IMAGE_SIZES = new Map<string, ImageSize>([
   ["w45", { width: 45, defaultKind: "logo" }],
-  ["w92", { width: 92, defaultKind: "logo" }],
+  ["w92", { width: 92, defaultKind: "poster" }],
   ["w154", { width: 154, defaultKind: "poster" }],
   ["w185", { width: 185, defaultKind: "poster" }],
   ["w300", { width: 300, defaultKind: "backdrop" }],

@@ -75,7 +75,7 @@ export function drawPosterTitle(canvas: Canvas, title: string, lettering: Letter
       accentColor,
     ),
     lettering.hasRules
-      ? drawStroke(`M-50 ${top - 14}h100M-50 ${top + height + 16}h100`, accentColor, 2, 0.7)
+      ? drawStroke(`M-50 ${top - 18}h100M-50 ${top + height + 16}h100`, accentColor, 2, 0.7)
       : [],
   ];
 }

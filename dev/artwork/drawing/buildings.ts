@@ -35,7 +35,7 @@ export function drawBuildingRow(
   const { random } = canvas;
   const fill = createVerticalGradient(canvas, [0.2, tone], [1, tone - Math.min(0.18, 1 - tone)]);
   return range(CANVAS.left - random.getNumber(0, spacing), CANVAS.right, spacing).map((x) => {
-    const width = spacing * random.getNumber(0.8, 1.2);
+    const width = spacing * random.getNumber(1.02, 1.25);
     const height = maxHeight * random.getNumber(0.5, 1) * Math.min(1, 0.65 + Math.abs(x) / 600);
     const facade = { x, y: baseY - height, width, height };
     const roof = random.pickItem([

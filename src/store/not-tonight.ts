@@ -1,14 +1,16 @@
-import { pickBy } from "es-toolkit";
+import { attempt, pickBy } from "es-toolkit";
 import { atomWithDefault } from "jotai/vanilla/utils";
 import { z } from "zod";
 
-import type { Timestamp } from "@/core/dates/calendar-date";
-import type { HiddenUntilByKey } from "@/core/recommendations/tonight-picks";
+import {
+  type HiddenUntilByKey,
+  NOT_TONIGHT_DURATION_MS,
+} from "@/core/recommendations/tonight-picks";
 import type { TitleKey } from "@/core/titles/title";
 
 import type { AppStore } from "./app-store";
+import { readCachedJson } from "./cached-json";
 import { deviceStorageAtom, environmentAtom } from "./environment";
-import { readStoredJson } from "./stored-json";
 
 const STORAGE_KEY = "notTonight";
 
@@ -17,14 +19,24 @@ const hiddenUntilSchema = z.record(z.string(), z.number());
 /** The picks that "Not tonight" has hidden. They stay on this device. */
 export const hiddenUntilByKeyAtom = atomWithDefault(
   (get): HiddenUntilByKey =>
-    readStoredJson(get(deviceStorageAtom), STORAGE_KEY, hiddenUntilSchema) ?? {},
+    readCachedJson(get(deviceStorageAtom), STORAGE_KEY, hiddenUntilSchema) ?? {},
 );
 
-/** A `hiddenUntil` in the past shows the pick again. */
-export function setPickHiddenUntil(store: AppStore, key: TitleKey, hiddenUntil: Timestamp): void {
+function setHiddenDuration(store: AppStore, titleKey: TitleKey, durationMs: number): void {
   const now = store.get(environmentAtom).getCurrentTime();
-  const updated: HiddenUntilByKey = { ...store.get(hiddenUntilByKeyAtom), [key]: hiddenUntil };
-  const unexpired = pickBy(updated, (time = 0) => time > now);
-  store.get(deviceStorageAtom).set(STORAGE_KEY, JSON.stringify(unexpired));
-  store.set(hiddenUntilByKeyAtom, unexpired);
+  const hiddenUntilByKey = pickBy(
+    { ...store.get(hiddenUntilByKeyAtom), [titleKey]: now + durationMs },
+    (hiddenUntil = now) => hiddenUntil > now,
+  );
+  store.set(hiddenUntilByKeyAtom, hiddenUntilByKey);
+  // If the write fails, the only effect is that the pick returns at the next launch.
+  attempt(() => store.get(deviceStorageAtom).set(STORAGE_KEY, JSON.stringify(hiddenUntilByKey)));
+}
+
+export function hidePick(store: AppStore, titleKey: TitleKey): void {
+  setHiddenDuration(store, titleKey, NOT_TONIGHT_DURATION_MS);
+}
+
+export function unhidePick(store: AppStore, titleKey: TitleKey): void {
+  setHiddenDuration(store, titleKey, 0);
 }

@@ -11,7 +11,7 @@ export type Availability =
 
 /** Offers that were loaded for another region count as unknown. */
 export function getAvailability(
-  metadata: TitleMetadata | null | undefined,
+  metadata: TitleMetadata | null,
   { region, providerIds }: ServiceSettings,
 ): Availability {
   if (metadata?.streaming?.region !== region) return { kind: "unknown" };
@@ -22,9 +22,6 @@ export function getAvailability(
 }
 
 /** True if the title is known to stream on one of the user's services. */
-export function isOnServices(
-  metadata: TitleMetadata | null | undefined,
-  settings: ServiceSettings,
-): boolean {
+export function isOnServices(metadata: TitleMetadata | null, settings: ServiceSettings): boolean {
   return getAvailability(metadata, settings).kind === "myService";
 }

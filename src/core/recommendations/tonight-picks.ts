@@ -7,7 +7,6 @@ import { isOnServices, type ServiceSettings } from "./my-services";
 import { matchesTitleFilter, NO_TITLE_FILTER, type TitleFilter } from "./title-filter";
 import type { TonightCandidate } from "./tonight-candidates";
 
-export const TONIGHT_PICK_COUNT = 3;
 export const NOT_TONIGHT_DURATION_MS = DAY_MS;
 
 /** When each title that "Not tonight" hid can be picked again. */

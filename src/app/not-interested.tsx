@@ -1,0 +1,1 @@
+export { NotInterestedScreen as default } from "@/components/recommendations/not-interested-screen";

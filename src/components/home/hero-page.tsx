@@ -1,0 +1,74 @@
+import { clsx } from "clsx";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { formatVoteAverage, joinLabel } from "@/lib/format-text";
+
+/** A longer name wraps at the hero size, so it is set smaller. */
+const MAX_SHORT_NAME_LENGTH = 16;
+
+interface HeroPageProps {
+  caption: string;
+  name: string;
+  facts: string;
+  voteAverage?: number | null;
+  onPress: () => void;
+  /** The buttons below the text. */
+  children: ReactNode;
+}
+
+/** The text and buttons of one slide. Everything above the buttons is one touch target. */
+export function HeroPage({
+  caption,
+  name,
+  facts,
+  voteAverage = null,
+  onPress,
+  children,
+}: HeroPageProps): ReactNode {
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={joinLabel(name, facts, caption)}
+        onPress={onPress}
+        className="flex-1 items-center justify-end gap-1 px-6 pb-3.5 active:opacity-70"
+      >
+        <Text variant="label" color="accent" className="max-w-xl text-center" numberOfLines={2}>
+          {caption}
+        </Text>
+        <Text
+          variant="hero"
+          className={clsx(
+            "max-w-xl text-center",
+            name.length > MAX_SHORT_NAME_LENGTH && "text-[30px] leading-[36px]",
+          )}
+          numberOfLines={2}
+        >
+          {name}
+        </Text>
+        <View className="max-w-full flex-row items-center gap-2">
+          <Text
+            variant="callout"
+            color="secondary"
+            className="shrink font-normal"
+            numberOfLines={1}
+          >
+            {facts}
+          </Text>
+          {voteAverage !== null && (
+            <View className="flex-row items-center gap-1">
+              <Icon name="star_filled" size={13} color="accent" />
+              <Text variant="callout" color="secondary" className="font-normal">
+                {formatVoteAverage(voteAverage)}
+              </Text>
+            </View>
+          )}
+        </View>
+      </Pressable>
+      <View className="flex-row items-center justify-center gap-2.5 px-4 pb-7">{children}</View>
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+
+import { ContinueWatchingSection } from "@/components/episodes/continue-watching-section";
+import { UpcomingSection } from "@/components/upcoming/upcoming-section";
+import { useHomeFeed } from "@/hooks/use-home-feed";
+
+import { CollectionsSection } from "./collections-section";
+import { Hero } from "./hero";
+import { HomePrompt } from "./home-prompt";
+import { HomeScrollView } from "./home-scroll-view";
+import { TopPicksSection } from "./top-picks-section";
+import { TrendingSection } from "./trending-section";
+
+export function HomeScreen(): ReactNode {
+  const feed = useHomeFeed();
+  return (
+    <HomeScrollView
+      renderHeader={(scrollY) => <Hero feed={feed} scrollY={scrollY} />}
+      onRefresh={feed.refresh}
+    >
+      <ContinueWatchingSection />
+      <HomePrompt feed={feed} />
+      <UpcomingSection />
+      <TopPicksSection topPicks={feed.topPicks} />
+      <TrendingSection trending={feed.trending} mediaType="movie" />
+      <TrendingSection trending={feed.trending} mediaType="tv" />
+      <CollectionsSection collections={feed.collections} />
+    </HomeScrollView>
+  );
+}

@@ -1,0 +1,86 @@
+import { router, Stack } from "expo-router";
+import { type ReactNode, useState } from "react";
+
+import { CatalogFailureState } from "@/components/catalog/catalog-failure";
+import { TitleRowsSkeleton } from "@/components/titles/title-skeletons";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ScreenScrollView } from "@/components/ui/screen-scroll-view";
+import { Section } from "@/components/ui/section";
+import { selectForYouPage } from "@/core/recommendations/for-you-page";
+import {
+  listGenres,
+  matchesTitleFilter,
+  NO_TITLE_FILTER,
+} from "@/core/recommendations/title-filter";
+import { useRecommendations } from "@/hooks/use-recommendations";
+
+import { ForYouFilterChips } from "./for-you-filter-chips";
+import { ForYouSections } from "./for-you-sections";
+
+function NoPicksState(): ReactNode {
+  return (
+    <EmptyState
+      icon="thumb_up"
+      title="No picks yet"
+      message="Add a few titles you love, and picks will appear here."
+    >
+      <Button
+        label="Search for a title"
+        icon="search"
+        className="rounded-full"
+        onPress={() => router.dismissTo("/search")}
+      />
+    </EmptyState>
+  );
+}
+
+function NoMatchesState({ onClearFilter }: { onClearFilter: () => void }): ReactNode {
+  return (
+    <EmptyState icon="filter_alt_off" title="No picks match" message="Try another type or genre.">
+      <Button label="Show all picks" className="rounded-full" onPress={onClearFilter} />
+    </EmptyState>
+  );
+}
+
+function ForYouContent(): ReactNode {
+  const [filter, setFilter] = useState(NO_TITLE_FILTER);
+  const { topPicks, becauseRows, isLoading, error, refresh } = useRecommendations();
+
+  if (topPicks.length === 0 && error) {
+    return <CatalogFailureState title="Couldn’t load your picks" error={error} onRetry={refresh} />;
+  }
+  if (topPicks.length === 0 && !isLoading) return <NoPicksState />;
+
+  function renderPage(): ReactNode {
+    if (topPicks.length === 0) {
+      return (
+        <Section icon="thumb_up" title="Top picks">
+          <TitleRowsSkeleton />
+        </Section>
+      );
+    }
+    const page = selectForYouPage({ topPicks, becauseRows }, ({ title }) =>
+      matchesTitleFilter(title, filter),
+    );
+    if (page.topPicks.length > 0) return <ForYouSections {...page} />;
+    return <NoMatchesState onClearFilter={() => setFilter(NO_TITLE_FILTER)} />;
+  }
+
+  const genres = listGenres(topPicks.map(({ title }) => title));
+  return (
+    <>
+      <ForYouFilterChips filter={filter} genres={genres} onChange={setFilter} />
+      {renderPage()}
+    </>
+  );
+}
+
+export function ForYouScreen(): ReactNode {
+  return (
+    <ScreenScrollView>
+      <Stack.Screen options={{ title: "For you" }} />
+      <ForYouContent />
+    </ScreenScrollView>
+  );
+}

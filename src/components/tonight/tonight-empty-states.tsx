@@ -1,0 +1,57 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { NO_TONIGHT_FILTER, type TonightFilter } from "@/core/recommendations/tonight-picks";
+
+const SUGGESTIONS: Record<keyof TonightFilter | "all", { message: string; label: string }> = {
+  maxRuntimeMinutes: {
+    message: "There are picks if you have more time.",
+    label: "Allow any length",
+  },
+  services: { message: "There are picks outside your services.", label: "Turn off My services" },
+  mediaType: { message: "There are picks of the other type.", label: "Show movies and episodes" },
+  genreId: { message: "There are picks in other genres.", label: "Allow any genre" },
+  all: { message: "More than one filter is in the way.", label: "Clear filters" },
+};
+
+interface NothingFitsStateProps {
+  /** Undefined if relaxing a single filter is not enough. */
+  fieldToRelax: keyof TonightFilter | undefined;
+  onChangeFilter: (update: Partial<TonightFilter>) => void;
+}
+
+export function NothingFitsState({
+  fieldToRelax,
+  onChangeFilter,
+}: NothingFitsStateProps): ReactNode {
+  const { message, label } = SUGGESTIONS[fieldToRelax ?? "all"];
+  const update = fieldToRelax ? { [fieldToRelax]: null } : NO_TONIGHT_FILTER;
+  return (
+    <EmptyState icon="filter_alt_off" title="Nothing fits tonight" message={message}>
+      <Button label={label} className="rounded-full" onPress={() => onChangeFilter(update)} />
+    </EmptyState>
+  );
+}
+
+export function NoCandidatesState({ hasHiddenPicks }: { hasHiddenPicks: boolean }): ReactNode {
+  return (
+    <EmptyState
+      icon="bedtime"
+      title={hasHiddenPicks ? "That’s all for tonight" : "Nothing lined up"}
+      message={
+        hasHiddenPicks
+          ? "The picks you skipped will be back in a day."
+          : "Add titles to your Watchlist or start a show, and picks will appear here."
+      }
+    >
+      <Button
+        label="Search for a title"
+        icon="search"
+        className="rounded-full"
+        onPress={() => router.dismissTo("/search")}
+      />
+    </EmptyState>
+  );
+}

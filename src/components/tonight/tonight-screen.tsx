@@ -1,0 +1,78 @@
+import { router, Stack } from "expo-router";
+import { useAtomValue } from "jotai";
+import { type ReactNode, useState } from "react";
+
+import { IconButton } from "@/components/ui/icon-button";
+import { ScreenScrollView } from "@/components/ui/screen-scroll-view";
+import { listGenres } from "@/core/recommendations/title-filter";
+import {
+  findFilterToRelax,
+  NO_TONIGHT_FILTER,
+  removeHiddenCandidates,
+  selectTonightPicks,
+  type TonightFilter,
+} from "@/core/recommendations/tonight-picks";
+import { useCurrentMinute } from "@/hooks/use-current-minute";
+import { useTonightCandidates } from "@/hooks/use-tonight-candidates";
+import { settingsAtom } from "@/store/library-atoms";
+import { hiddenUntilByKeyAtom } from "@/store/not-tonight";
+
+import { PickList, PickListSkeleton } from "./pick-list";
+import { NoCandidatesState, NothingFitsState } from "./tonight-empty-states";
+import { TonightFilterChips } from "./tonight-filter-chips";
+
+/** The services filter starts on, follows the settings, and is inactive until they name a service. */
+function useTonightFilter(): [TonightFilter, (update: Partial<TonightFilter>) => void] {
+  const settings = useAtomValue(settingsAtom);
+  const [filter, setFilter] = useState<TonightFilter>({ ...NO_TONIGHT_FILTER, services: settings });
+  const services = filter.services && settings.providerIds.length > 0 ? settings : null;
+  return [{ ...filter, services }, (update) => setFilter({ ...filter, ...update })];
+}
+
+function TonightContent(): ReactNode {
+  const [filter, updateFilter] = useTonightFilter();
+  const now = useCurrentMinute();
+  const hiddenUntilByKey = useAtomValue(hiddenUntilByKeyAtom);
+  const rankedCandidates = useTonightCandidates();
+  const candidates = removeHiddenCandidates(rankedCandidates ?? [], hiddenUntilByKey, now);
+
+  if (rankedCandidates && candidates.length === 0) {
+    return <NoCandidatesState hasHiddenPicks={rankedCandidates.length > 0} />;
+  }
+
+  function renderPicks(): ReactNode {
+    if (!rankedCandidates) return <PickListSkeleton />;
+    const picks = selectTonightPicks(candidates, filter);
+    // The key returns the list to its first page when the filter changes.
+    if (picks.length > 0) return <PickList key={JSON.stringify(filter)} picks={picks} now={now} />;
+    const fieldToRelax = findFilterToRelax(candidates, filter);
+    return <NothingFitsState fieldToRelax={fieldToRelax} onChangeFilter={updateFilter} />;
+  }
+
+  return (
+    <>
+      <TonightFilterChips filter={filter} genres={listGenres(candidates)} onChange={updateFilter} />
+      {renderPicks()}
+    </>
+  );
+}
+
+function renderServicesButton(): ReactNode {
+  return (
+    <IconButton
+      icon="tv"
+      fill="none"
+      accessibilityLabel="Choose my services"
+      onPress={() => router.navigate("/services")}
+    />
+  );
+}
+
+export function TonightScreen(): ReactNode {
+  return (
+    <ScreenScrollView>
+      <Stack.Screen options={{ title: "Tonight", headerRight: renderServicesButton }} />
+      <TonightContent />
+    </ScreenScrollView>
+  );
+}

@@ -1,0 +1,38 @@
+import { debounce } from "es-toolkit";
+import { useFocusEffect } from "expo-router";
+import { useStore } from "jotai";
+import { useCallback } from "react";
+
+import { libraryItemsAtom } from "@/store/library-atoms";
+import { updateProfileSnapshot } from "@/store/recommendation-atoms";
+
+const BULK_CHANGE_DELAY_MS = 500;
+
+/**
+ * Updates the snapshot just after the screen gains focus. While it has focus, the snapshot follows
+ * a sync or an import, but not a single addition: that card must stay and show its checkmark.
+ */
+export function useProfileSnapshot(): void {
+  const store = useStore();
+
+  useFocusEffect(
+    useCallback(() => {
+      const updateSnapshot = (): void => updateProfileSnapshot(store);
+      const timeoutId = setTimeout(updateSnapshot);
+      const scheduleUpdate = debounce(updateSnapshot, BULK_CHANGE_DELAY_MS);
+
+      let previousCount = store.get(libraryItemsAtom).size;
+      const unsubscribe = store.sub(libraryItemsAtom, () => {
+        const itemCount = store.get(libraryItemsAtom).size;
+        if (Math.abs(itemCount - previousCount) > 1) scheduleUpdate();
+        previousCount = itemCount;
+      });
+
+      return () => {
+        clearTimeout(timeoutId);
+        scheduleUpdate.cancel();
+        unsubscribe();
+      };
+    }, [store]),
+  );
+}

@@ -48,6 +48,7 @@ export interface RowContent {
 
 export type SkipReason =
   | { code: "invalidValue"; field: string; value: string }
+  | { code: "unknownEpisode"; episode: SourceEpisode }
   | {
       code:
         | "extraCells"
@@ -56,7 +57,6 @@ export type SkipReason =
         | "partOfShow"
         | "notFollowed"
         | "unsupportedEntry"
-        | "unknownEpisode"
         | "stoppedBeforeStart"
         | "customListExcluded";
     };

@@ -22,7 +22,7 @@ const PILOT = { season: 1, episode: 1 };
 function createGroup(title: TitleSnapshot, ...contents: Omit<RowContent, "title">[]): MatchedGroup {
   const source = { name: title.title };
   return {
-    sourceKey: title.title,
+    groupId: 0,
     source,
     rows: contents.map((content) => ({
       ...content,

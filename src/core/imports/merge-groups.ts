@@ -39,8 +39,8 @@ export async function mergeGroups(
     titles.set(getTitleKey(title), { title, rows });
     for (const row of group.rows) {
       const episode = row.episode && group.episodeMatches?.get(getSourceEpisodeKey(row.episode));
-      if (row.kind === "episode" && !episode) {
-        skippedRows.push(skipRow(row, { code: "unknownEpisode" }));
+      if (row.episode && !episode) {
+        skippedRows.push(skipRow(row, { code: "unknownEpisode", episode: row.episode }));
       } else if (row.kind === "dismissed") {
         library.dismissals.push({ ...title, dismissedAt: toPastTimestamp(row.loggedAt, now) });
       } else {

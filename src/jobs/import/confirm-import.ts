@@ -2,7 +2,7 @@ import type { ImportPlan } from "@/core/imports/import-plan";
 
 import { saveFetchedMetadata } from "./fetched-metadata";
 import type { ImportContext, StepContext } from "./import-context";
-import type { ImportPreview } from "./import-preview";
+import { countOmittedRows, type ImportPreview } from "./import-preview";
 import { getPosterTitles, type ImportState, runStep, setStepState } from "./import-state";
 import {
   type ImportResult,
@@ -33,10 +33,8 @@ export function confirmImport(importContext: ImportContext, preview: ImportPrevi
   async function savePreview(context: StepContext): Promise<ImportState> {
     const reportProgress = startWriteProgress(context, "saving", preview.plan);
     await saveFetchedMetadata(context.store);
-    return {
-      step: "summary",
-      result: await writeImport(context.store, preview.library, reportProgress),
-    };
+    const result = await writeImport(context.store, preview.library, reportProgress);
+    return { step: "summary", result, omittedRowCount: countOmittedRows(preview) };
   }
   return runStep(importContext, savePreview, { step: "saveFailed", preview });
 }

@@ -1,3 +1,5 @@
+import { sumBy } from "es-toolkit";
+
 import { type ImportPlan, planImport } from "@/core/imports/import-plan";
 import type { MatchedGroup } from "@/core/imports/matching/row-group";
 import { type MergedGroups, mergeGroups } from "@/core/imports/merge-groups";
@@ -13,7 +15,6 @@ export interface ImportDraft {
   parsed: ParsedImport;
   groups: MatchedGroup[];
   isIncludingLists: boolean;
-  hasManualMatches: boolean;
 }
 
 export interface ImportPreview extends MergedGroups {
@@ -37,4 +38,9 @@ export async function createPreview(
     unresolvedGroups: merged.unresolvedGroups,
     skippedRows: [...parsed.skippedRows, ...merged.skippedRows],
   };
+}
+
+/** Counts the rows that are neither imported nor already present. */
+export function countOmittedRows({ unresolvedGroups, skippedRows }: ImportPreview): number {
+  return sumBy(unresolvedGroups, ({ rows }) => rows.length) + skippedRows.length;
 }

@@ -46,6 +46,12 @@ export interface PreviewState {
   isUpdating: boolean;
 }
 
+export interface SummaryState {
+  step: "summary";
+  result: ImportResult;
+  omittedRowCount: number;
+}
+
 export type ImportState =
   | { step: "choosing" | "undone" | "unexpectedError" }
   | WorkingState
@@ -53,7 +59,8 @@ export type ImportState =
   | BlockedState
   | PreviewState
   | { step: "saveFailed"; preview: ImportPreview }
-  | { step: "summary" | "undoFailed"; result: ImportResult };
+  | SummaryState
+  | { step: "undoFailed"; result: ImportResult };
 
 export const INITIAL_IMPORT_STATE: ImportState = { step: "choosing" };
 export const POSTER_TITLE_COUNT = 5;

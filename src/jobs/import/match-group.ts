@@ -3,12 +3,7 @@ import type { SourceTitle } from "@/core/imports/import-row";
 import { matchEpisodes } from "@/core/imports/matching/episode-match";
 import type { MatchedGroup, RowGroup } from "@/core/imports/matching/row-group";
 import type { TitleMatch } from "@/core/imports/matching/title-match";
-import {
-  getTitleKey,
-  type TitleRef,
-  type TitleSnapshot,
-  toTitleSnapshot,
-} from "@/core/titles/title";
+import { getTitleKey, type TitleRef, toTitleSnapshot } from "@/core/titles/title";
 import { libraryItemsAtom } from "@/store/library-atoms";
 
 import { lookUpExternalId, lookUpMovie, lookUpName, lookUpShow } from "./catalog-lookups";
@@ -74,14 +69,11 @@ async function addEpisodeMatches(context: StepContext, group: MatchedGroup): Pro
 }
 
 /**
- * Matches the group's title, unless the user has picked `chosenTitle`, and then its episodes.
+ * Matches the group's title, unless the user has picked one, and then its episodes.
  * A catalog error resolves to the status "failed".
  */
-export async function matchGroup(
-  context: StepContext,
-  group: RowGroup,
-  chosenTitle?: TitleSnapshot,
-): Promise<MatchedGroup> {
+export async function matchGroup(context: StepContext, group: RowGroup): Promise<MatchedGroup> {
+  const { chosenTitle } = group;
   try {
     const match: TitleMatch = chosenTitle
       ? { status: "matched", title: toTitleSnapshot(chosenTitle) }

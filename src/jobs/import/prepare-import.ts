@@ -60,7 +60,6 @@ async function matchRows(context: StepContext, parsed: ParsedImport): Promise<Im
     parsed,
     groups,
     isIncludingLists: true,
-    hasManualMatches: false,
   });
 }
 
@@ -136,31 +135,39 @@ export function retryFailedLookups(
   });
 }
 
-/** Assigns the rows of `sourceKey` to the `title` that the user picked. */
-export function chooseMatch(
+/** Applies a choice of the user's, and any earlier one whose look-up this step interrupts. */
+function updateDraft(
   importContext: ImportContext,
   preview: ImportPreview,
-  sourceKey: string,
-  title: TitleSnapshot,
+  draft: ImportDraft,
 ): Promise<void> {
   return runStep(importContext, async (context) => {
-    setStepState(context, { step: "preview", preview, isUpdating: true });
+    setStepState(context, { step: "preview", preview: { ...preview, draft }, isUpdating: true });
     const groups: MatchedGroup[] = [];
-    for (const group of preview.draft.groups) {
-      groups.push(group.sourceKey === sourceKey ? await matchGroup(context, group, title) : group);
+    for (const group of draft.groups) {
+      const isChoicePending = group.chosenTitle && group.match.status !== "matched";
+      groups.push(isChoicePending ? await matchGroup(context, group) : group);
     }
-    return getPreviewState(context, { ...preview.draft, groups, hasManualMatches: true });
+    return getPreviewState(context, { ...draft, groups });
   });
 }
 
+export function chooseMatch(
+  context: ImportContext,
+  preview: ImportPreview,
+  groupId: number,
+  chosenTitle: TitleSnapshot,
+): Promise<void> {
+  const groups = preview.draft.groups.map((group) =>
+    group.groupId === groupId ? { ...group, chosenTitle } : group,
+  );
+  return updateDraft(context, preview, { ...preview.draft, groups });
+}
+
 export function setIncludingLists(
-  importContext: ImportContext,
+  context: ImportContext,
   preview: ImportPreview,
   isIncludingLists: boolean,
 ): Promise<void> {
-  return runStep(importContext, (context) => {
-    const draft = { ...preview.draft, isIncludingLists };
-    setStepState(context, { step: "preview", preview: { ...preview, draft }, isUpdating: true });
-    return getPreviewState(context, draft);
-  });
+  return updateDraft(context, preview, { ...preview.draft, isIncludingLists });
 }

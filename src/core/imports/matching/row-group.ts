@@ -1,14 +1,18 @@
 import { forEachInChunks, type YieldControl } from "@/core/imports/chunked-work";
 import type { ImportRow, SourceTitle } from "@/core/imports/import-row";
+import type { TitleSnapshot } from "@/core/titles/title";
 
 import type { EpisodeMatches } from "./episode-match";
 import { getSourceKey, type TitleMatch } from "./title-match";
 
 /** The rows that identify a title in the same way. */
 export interface RowGroup {
-  sourceKey: string;
+  /** Unique within one import. */
+  groupId: number;
   source: SourceTitle;
   rows: ImportRow[];
+  /** The catalog title that the user picked for these rows. */
+  chosenTitle?: TitleSnapshot;
 }
 
 export interface MatchedGroup extends RowGroup {
@@ -26,7 +30,7 @@ export async function groupRows(
     const sourceKey = getSourceKey(row.title);
     const group = groups.get(sourceKey);
     if (group) group.rows.push(row);
-    else groups.set(sourceKey, { sourceKey, source: row.title, rows: [row] });
+    else groups.set(sourceKey, { groupId: groups.size, source: row.title, rows: [row] });
   });
   return [...groups.values()];
 }

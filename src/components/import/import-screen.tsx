@@ -1,0 +1,74 @@
+import { useAtomValue } from "jotai";
+import { type ReactNode, useEffect } from "react";
+
+import { useImportContext } from "@/hooks/use-import-context";
+import { confirmImport, undoImport } from "@/jobs/import/confirm-import";
+import { importStateAtom, resetImport } from "@/jobs/import/import-state";
+
+import { BlockedStep } from "./blocked-step";
+import { ChooseFilesStep } from "./choose-files-step";
+import { ChooseFilesButton, MessageStep, RetryButton } from "./message-step";
+import { PreviewStep } from "./preview-step";
+import { ProgressStep } from "./progress-step";
+import { RejectedStep } from "./rejected-step";
+import { SummaryStep } from "./summary-step";
+import { useLeaveGuard } from "./use-leave-guard";
+
+export function ImportScreen(): ReactNode {
+  const context = useImportContext();
+  const { store } = context;
+  const state = useAtomValue(importStateAtom);
+  useLeaveGuard(state);
+  useEffect(() => () => resetImport(store), [store]);
+
+  switch (state.step) {
+    case "choosing":
+      return <ChooseFilesStep />;
+    case "working":
+      return <ProgressStep state={state} />;
+    case "rejected":
+      return <RejectedStep state={state} />;
+    case "blocked":
+      return <BlockedStep state={state} />;
+    case "preview":
+      return <PreviewStep state={state} />;
+    case "summary":
+      return <SummaryStep state={state} />;
+    case "undone":
+      return (
+        <MessageStep icon="undo" title="Import undone" message="Your library is back as it was.">
+          <ChooseFilesButton />
+        </MessageStep>
+      );
+    case "saveFailed":
+      return (
+        <MessageStep
+          icon="error"
+          title="Couldn’t save everything"
+          message="Check that this device has free storage, then try again. Nothing is added twice."
+        >
+          <RetryButton onPress={() => void confirmImport(context, state.preview)} />
+        </MessageStep>
+      );
+    case "undoFailed":
+      return (
+        <MessageStep
+          icon="error"
+          title="Couldn’t undo everything"
+          message="Check that this device has free storage, then try again."
+        >
+          <RetryButton onPress={() => void undoImport(context, state.result)} />
+        </MessageStep>
+      );
+    case "unexpectedError":
+      return (
+        <MessageStep
+          icon="error"
+          title="Couldn’t read your files"
+          message="Nothing was added. Check that they’re downloaded to this device, then choose them again."
+        >
+          <ChooseFilesButton />
+        </MessageStep>
+      );
+  }
+}

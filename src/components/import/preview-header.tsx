@@ -1,0 +1,67 @@
+import type { ReactNode } from "react";
+
+import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { Notice } from "@/components/ui/notice";
+import { CheckRow } from "@/components/ui/row";
+import { isEmptyPlan } from "@/core/imports/import-plan";
+import { useImportContext } from "@/hooks/use-import-context";
+import { countOmittedRows, type ImportPreview } from "@/jobs/import/import-preview";
+import { getPosterTitles } from "@/jobs/import/import-state";
+import { retryFailedLookups, setIncludingLists } from "@/jobs/import/prepare-import";
+import { formatCount } from "@/lib/format-text";
+
+import { SOURCE_GUIDES } from "./source-guides";
+import { StepHeader } from "./step-header";
+import { TotalsCard } from "./totals-card";
+
+function getHeading({ plan, unresolvedGroups }: ImportPreview): string {
+  if (!isEmptyPlan(plan)) return "Ready to import";
+  return unresolvedGroups.length > 0 && plan.presentRowCount === 0
+    ? "No titles matched yet"
+    : "Nothing new to import";
+}
+
+function describeFiles(preview: ImportPreview): string {
+  const { plan, draft } = preview;
+  const rowCount = plan.importedRowCount + plan.presentRowCount + countOmittedRows(preview);
+  const sourceNames = draft.parsed.sources.map((source) => SOURCE_GUIDES[source].name);
+  return `${formatCount(rowCount, "row")} from ${sourceNames.join(" and ")}`;
+}
+
+export function PreviewHeader({ preview }: { preview: ImportPreview }): ReactNode {
+  const context = useImportContext();
+  const { plan, draft, unresolvedGroups } = preview;
+  const failedCount = unresolvedGroups.filter(({ match }) => match.status === "failed").length;
+  const hasLists = draft.parsed.rows.some((row) => row.kind === "customList");
+  return (
+    <>
+      <StepHeader
+        heading={getHeading(preview)}
+        message={describeFiles(preview)}
+        titles={getPosterTitles(plan)}
+      />
+      {!isEmptyPlan(plan) && <TotalsCard plan={plan} />}
+      {hasLists && (
+        <Card className="mx-4 mt-3">
+          <CheckRow
+            role="checkbox"
+            label="Add my lists to the Watchlist"
+            leading={<Icon name="list" color="accent" />}
+            isChecked={draft.isIncludingLists}
+            onPress={() => void setIncludingLists(context, preview, !draft.isIncludingLists)}
+          />
+        </Card>
+      )}
+      {failedCount > 0 && (
+        <Notice
+          icon="error"
+          title={`Couldn’t look up ${formatCount(failedCount, "title")}`}
+          message="The connection or the catalog failed."
+          action={{ label: "Try again", onPress: () => void retryFailedLookups(context, preview) }}
+          className="mt-3"
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+
+import { Button } from "@/components/ui/button";
+import { useImportContext } from "@/hooks/use-import-context";
+import type { RejectedState } from "@/jobs/import/import-state";
+import { startImport } from "@/jobs/import/prepare-import";
+
+import { describeProblem } from "./import-messages";
+import { ChooseFilesButton, MessageStep } from "./message-step";
+
+export function RejectedStep({ state: { problem, files } }: { state: RejectedState }): ReactNode {
+  const context = useImportContext();
+  const message = describeProblem(problem);
+
+  if (problem.code === "ambiguousDate") {
+    return (
+      <MessageStep icon="calendar_month" title="Day or month first?" message={message}>
+        <Button
+          label="Day first, as in 31/12"
+          variant="secondary"
+          className="rounded-full"
+          onPress={() => void startImport(context, files, "dayFirst")}
+        />
+        <Button
+          label="Month first, as in 12/31"
+          variant="secondary"
+          className="mt-2 rounded-full"
+          onPress={() => void startImport(context, files, "monthFirst")}
+        />
+      </MessageStep>
+    );
+  }
+  return (
+    <MessageStep icon="description" title="Couldn’t import this" message={message}>
+      <ChooseFilesButton />
+    </MessageStep>
+  );
+}

@@ -4,12 +4,18 @@ import { atomWithLazy } from "jotai/vanilla/utils";
 
 import type { LibraryItem } from "@/core/library/library-item";
 import type { Settings } from "@/core/library/settings";
-import type { Dismissal, RecordRef } from "@/core/records/record";
+import type { Dismissal, RecordRef, SyncRecord } from "@/core/records/record";
 import type { TitleKey, TitleRef } from "@/core/titles/title";
 
 import { environmentAtom, throwUninitialized } from "./environment";
 import { RecordTable } from "./record-table";
-import { readDismissal, readLibraryItem, readSettings, refreshTitles } from "./record-views";
+import {
+  joinLibraryItems,
+  readDismissal,
+  readLibraryItem,
+  readSettings,
+  refreshTitles,
+} from "./record-views";
 import { getMarkGroupShowId } from "./storage-keys";
 
 // Only this file sets these atoms. The rest of the app reads them through library-atoms.ts.
@@ -48,17 +54,17 @@ export const publishRecordsAtom = atom(null, (get, set, refs: readonly RecordRef
 export const openLibraryAtom = atom(null, (get, set, storageId: string) => {
   const { openStorage, deviceRegion } = get(environmentAtom);
   const table = new RecordTable(openStorage(storageId));
-  const records = table
-    .getGroupKeys()
-    .filter((groupKey) => getMarkGroupShowId(groupKey) === null)
-    .flatMap((groupKey) => table.getGroup(groupKey))
-    .map((stored) => stored.record);
+  const records: SyncRecord[] = [];
+  for (const groupKey of table.getGroupKeys()) {
+    if (getMarkGroupShowId(groupKey) !== null) continue;
+    for (const { record } of table.getGroup(groupKey)) records.push(record);
+  }
+  const dismissalRefs = records.filter((record) => record.recordType === "dismissal");
 
   set(recordTableAtom, table);
   set(storageIdStateAtom, storageId);
-  set(itemsStateAtom, new Map());
-  set(dismissalsStateAtom, new Map());
+  set(itemsStateAtom, joinLibraryItems(records));
+  set(dismissalsStateAtom, refreshTitles(table, new Map(), dismissalRefs, readDismissal));
   set(settingsStateAtom, readSettings(table, deviceRegion));
   set(openCountAtom, (count) => count + 1);
-  set(publishRecordsAtom, records);
 });

@@ -1,21 +1,25 @@
 import { getDefaultSettings } from "@/core/library/default-settings";
 import type { LibraryItem } from "@/core/library/library-item";
 import { type Settings, settingsSchema } from "@/core/library/settings";
-import { type Dismissal, isLiveRecord } from "@/core/records/record";
+import {
+  type Dismissal,
+  isLiveRecord,
+  type LiveRecord,
+  type SyncRecord,
+} from "@/core/records/record";
 import { getTitleKey, type TitleKey, type TitleRef, toTitleSnapshot } from "@/core/titles/title";
 
 import type { RecordTable } from "./record-table";
 
-/** Joins a title's item and rating records. A rating without a live item stays hidden. */
-export function readLibraryItem(table: RecordTable, ref: TitleRef): LibraryItem | undefined {
-  const { mediaType, tmdbId } = ref;
-  const item = table.getRecord({ recordType: "item", mediaType, tmdbId });
-  if (!isLiveRecord(item, "item")) return undefined;
-  const rating = table.getRecord({ recordType: "rating", mediaType, tmdbId });
+function toLibraryItem(
+  key: TitleKey,
+  item: LiveRecord<"item">,
+  userRating: number | null,
+): LibraryItem {
   return {
-    key: getTitleKey(ref),
-    mediaType,
-    tmdbId,
+    key,
+    mediaType: item.mediaType,
+    tmdbId: item.tmdbId,
     title: item.title,
     posterPath: item.posterPath,
     releaseYear: item.releaseYear,
@@ -25,8 +29,33 @@ export function readLibraryItem(table: RecordTable, ref: TitleRef): LibraryItem 
     listChangedAt: item.listChangedAt,
     watchedAt: item.watchedAt,
     isStopped: item.isStopped,
-    userRating: isLiveRecord(rating, "rating") ? rating.userRating : null,
+    userRating,
   };
+}
+
+/** Joins every live item in `records` with its rating. A rating without an item stays hidden. */
+export function joinLibraryItems(records: readonly SyncRecord[]): Map<TitleKey, LibraryItem> {
+  const ratings = new Map<TitleKey, number>();
+  for (const record of records) {
+    if (isLiveRecord(record, "rating")) ratings.set(getTitleKey(record), record.userRating);
+  }
+
+  const items = new Map<TitleKey, LibraryItem>();
+  for (const record of records) {
+    if (!isLiveRecord(record, "item")) continue;
+    const key = getTitleKey(record);
+    items.set(key, toLibraryItem(key, record, ratings.get(key) ?? null));
+  }
+  return items;
+}
+
+export function readLibraryItem(table: RecordTable, ref: TitleRef): LibraryItem | undefined {
+  const { mediaType, tmdbId } = ref;
+  const item = table.getRecord({ recordType: "item", mediaType, tmdbId });
+  if (!isLiveRecord(item, "item")) return undefined;
+  const rating = table.getRecord({ recordType: "rating", mediaType, tmdbId });
+  const userRating = isLiveRecord(rating, "rating") ? rating.userRating : null;
+  return toLibraryItem(getTitleKey(ref), item, userRating);
 }
 
 export function readDismissal(table: RecordTable, ref: TitleRef): Dismissal | undefined {

@@ -1,3 +1,4 @@
+import type { KeyValueStorage } from "@/core/key-value-storage";
 import type { RecordRef } from "@/core/records/record";
 import { getRecordKey } from "@/core/records/record-id";
 
@@ -29,7 +30,16 @@ export function getMarkSummaryKey(tmdbId: number): string {
   return `markSummary/${tmdbId}`;
 }
 
-/** This key is removed just before the show's marks are written, so its value is never stale. */
 export function getShowProgressKey(tmdbId: number): string {
   return `showProgress/${tmdbId}`;
+}
+
+export function getWatchTotalsKey(tmdbId: number): string {
+  return `watchTotals/${tmdbId}`;
+}
+
+/** Call before a show's marks or episodes change, so that a crash leaves no stale cached value. */
+export function removeDerivedShowValues(libraryStorage: KeyValueStorage, tmdbId: number): void {
+  libraryStorage.remove(getShowProgressKey(tmdbId));
+  libraryStorage.remove(getWatchTotalsKey(tmdbId));
 }

@@ -8,7 +8,7 @@ import type { StoredRecord } from "@/core/records/stored-record";
 import type { AppStore } from "./app-store";
 import { publishRecordsAtom, recordTableAtom } from "./library-state";
 import type { RecordGroup } from "./record-group";
-import { getGroupKey, getMarkGroupShowId, getShowProgressKey } from "./storage-keys";
+import { getGroupKey, getMarkGroupShowId, removeDerivedShowValues } from "./storage-keys";
 
 /** Increases whenever stored records change, including their tags and pending flags. */
 export const recordRevisionAtom = atom(0);
@@ -50,7 +50,7 @@ export function updateRecords<Input extends { record: SyncRecord }>(
 
       const showId = getMarkGroupShowId(groupKey);
       if (showId !== null && changedRefs.length > 0) {
-        table.storage.remove(getShowProgressKey(showId));
+        removeDerivedShowValues(table.storage, showId);
       }
       if (isGroupChanged) {
         table.setGroup(groupKey, [...storedByKey.values()]);

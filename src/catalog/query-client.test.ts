@@ -8,13 +8,16 @@ import { createMemoryStorage } from "../../dev/storage/memory-storage";
 import { createStubCatalog } from "../../tests/support/stub-catalog";
 import { getCatalogErrorKind } from "./catalog-error";
 import { createQueryClient } from "./query-client";
-import { getRecommendationsQueryOptions } from "./recommendations";
+import { fetchRecommendations } from "./recommendations";
 import { getTrendingQueryOptions } from "./trending";
 
 const respond = jest.fn<Response, []>();
 const { client } = createStubCatalog(respond);
 const trendingQuery = getTrendingQueryOptions(client);
-const recommendationsQuery = getRecommendationsQueryOptions(client, { mediaType: "tv", tmdbId: 1 });
+const recommendationsQuery = {
+  queryKey: ["recommendations"],
+  queryFn: () => fetchRecommendations(client, { mediaType: "tv", tmdbId: 1 }),
+};
 let storage: KeyValueStorage;
 
 function respondWithTitle(title: string): void {

@@ -33,6 +33,7 @@ export function createQueryClient(openStorage: OpenStorage): QueryClient {
     buster: CACHE_VERSION,
     maxAge: MAX_CACHE_AGE_MS,
     serialize: (query) => ({ fetchedAt: query.state.dataUpdatedAt, json: JSON.stringify(query) }),
+    // oxlint-disable-next-line typescript/no-unsafe-return -- The persister checks the entry's shape and version.
     deserialize: (entry) => JSON.parse(entry.json),
   });
 

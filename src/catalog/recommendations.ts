@@ -1,6 +1,4 @@
-import type { UseQueryOptions } from "@tanstack/react-query";
-
-import { getTitleKey, type TitleRef, type TitleSummary } from "@/core/titles/title";
+import type { TitleRef, TitleSummary } from "@/core/titles/title";
 
 import type { CatalogClient } from "./catalog-client";
 import type { RequestOptions } from "./request-scheduler";
@@ -18,14 +16,4 @@ export function fetchRecommendations(
     (signal) => client.api.GET("/{mediaType}/{id}/recommendations", { params, signal }),
     options,
   );
-}
-
-export function getRecommendationsQueryOptions(
-  client: CatalogClient,
-  titleRef: TitleRef,
-): UseQueryOptions<TitleSummary[]> {
-  return {
-    queryKey: ["recommendations", getTitleKey(titleRef)],
-    queryFn: ({ signal }) => fetchRecommendations(client, titleRef, { signal }),
-  };
 }

@@ -9,10 +9,7 @@ import { titleResultsSchema } from "./schemas/title-schemas";
 
 const STALE_TIME_MS = 6 * HOUR_MS;
 
-export function fetchTrending(
-  client: CatalogClient,
-  options?: RequestOptions,
-): Promise<TitleSummary[]> {
+function fetchTrending(client: CatalogClient, options?: RequestOptions): Promise<TitleSummary[]> {
   return client.request(
     titleResultsSchema,
     (signal) => client.api.GET("/trending/all/week", { signal }),

@@ -7,7 +7,7 @@ import type { SeasonSummary } from "@/core/titles/title-facts";
 import { optionalDateSchema, optionalMinutesSchema, optionalTextSchema } from "./field-schemas";
 
 export const episodeRowSchema = z.object({
-  id: tmdbIdSchema,
+  id: tmdbIdSchema.nullable().catch(null),
   season_number: z.int().nonnegative(),
   episode_number: z.int().nonnegative(),
   name: optionalTextSchema,

@@ -44,13 +44,18 @@ export function BackdropScreen({
       />
       <Animated.ScrollView onScroll={handleScroll} contentInsetAdjustmentBehavior="never">
         <Backdrop artwork={artwork} height={backdropHeight} scrollOffset={scrollOffset} />
-        <View style={{ paddingHorizontal: sideInset, paddingBottom: insets.bottom + 24 }}>
-          <View
-            className="justify-end px-4 pb-4"
-            style={{ minHeight: backdropHeight, paddingTop: insets.top + 56 }}
-          >
-            {heading}
+        <View
+          className="justify-end"
+          style={{ minHeight: backdropHeight, paddingTop: insets.top + 56 }}
+        >
+          <View>
+            <Fade edge="bottom" className="h-[200%] min-h-64" />
+            <View className="px-4 pb-4" style={{ marginHorizontal: sideInset }}>
+              {heading}
+            </View>
           </View>
+        </View>
+        <View style={{ paddingHorizontal: sideInset, paddingBottom: insets.bottom + 24 }}>
           {children}
         </View>
       </Animated.ScrollView>

@@ -10,16 +10,15 @@ import { CatalogImage } from "@/components/catalog/catalog-image";
 import { ROW_POSTER_WIDTH } from "@/components/titles/title-row";
 import { Fade } from "@/components/ui/fade";
 import { Icon } from "@/components/ui/icon";
+import type { TitlePreview } from "@/hooks/use-open-title";
 
 import { Glow } from "./glow";
 
 const PARALLAX_RATIO = 0.45;
 const BLUR_RADIUS = 16;
+const BACKDROP_ASPECT_RATIO = 16 / 9;
 
-export interface Artwork {
-  backdropPath?: string | null;
-  posterPath: string | null;
-}
+export type Artwork = Pick<TitlePreview, "backdropPath" | "posterPath" | "posterWidth">;
 
 function MissingArtwork(): ReactNode {
   return (
@@ -34,21 +33,26 @@ function MissingArtwork(): ReactNode {
   );
 }
 
+interface ArtworkLayersProps {
+  artwork: Artwork;
+  height: number;
+}
+
 /** The poster is usually in the image cache, so it also shows while the backdrop loads. */
-function ArtworkLayers({ artwork }: { artwork: Artwork }): ReactNode {
-  const { width } = useWindowDimensions();
-  const { backdropPath = null, posterPath } = artwork;
+function ArtworkLayers({ artwork, height }: ArtworkLayersProps): ReactNode {
+  const backdropWidth = Math.max(useWindowDimensions().width, height * BACKDROP_ASPECT_RATIO);
+  const { backdropPath = null, posterPath, posterWidth = ROW_POSTER_WIDTH } = artwork;
   if (backdropPath === null && posterPath === null) return <MissingArtwork />;
   return (
     <>
       <CatalogImage
         kind="poster"
         path={posterPath}
-        width={ROW_POSTER_WIDTH}
+        width={posterWidth}
         blurRadius={BLUR_RADIUS}
         fallback={<Glow />}
       />
-      <CatalogImage kind="backdrop" path={backdropPath} width={width} />
+      <CatalogImage kind="backdrop" path={backdropPath} width={backdropWidth} />
     </>
   );
 }
@@ -76,11 +80,10 @@ export function Backdrop({ artwork, height, scrollOffset }: BackdropProps): Reac
       <Animated.View style={stretchStyle}>
         <View className="overflow-hidden bg-card" style={{ height }}>
           <Animated.View style={[StyleSheet.absoluteFill, parallaxStyle]}>
-            {artwork && <ArtworkLayers artwork={artwork} />}
+            {artwork && <ArtworkLayers artwork={artwork} height={height} />}
           </Animated.View>
         </View>
         <Fade edge="top" className="h-40 opacity-70" />
-        <Fade edge="bottom" className="h-3/5" />
       </Animated.View>
     </View>
   );

@@ -39,7 +39,7 @@ export function TitleDetailScreen({ titleRef }: { titleRef: TitleRef }): ReactNo
   return (
     <BackdropScreen
       title={title?.title ?? ""}
-      artwork={title}
+      artwork={title && { ...title, posterWidth: preview?.posterWidth }}
       heading={title ? <TitleHeading title={title} /> : <HeadingPlaceholder />}
     >
       <Stack.Screen

@@ -29,7 +29,7 @@ interface TitleHeadingProps {
   title: TitleSnapshot & Partial<TitleDetail>;
 }
 
-/** The lines below the title have a fixed height, so the title stays put when details arrive. */
+/** The lines below the title have a fixed height, so it does not move when details arrive. */
 export function TitleHeading({ title }: TitleHeadingProps): ReactNode {
   const { tagline, voteAverage, releaseYear, runtimeMinutes, seasonCount, genreIds = [] } = title;
   return (

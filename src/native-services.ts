@@ -1,3 +1,4 @@
+import { DateTimePicker } from "@expo/ui/community/datetime-picker";
 import { MenuView } from "@expo/ui/community/menu";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
@@ -40,4 +41,5 @@ export const nativeServices: Omit<Services, "catalog" | "cloudStore"> = {
   files: { pickFiles, shareJsonFile },
   showAlert: (title, message, buttons) => Alert.alert(title, message, buttons),
   MenuView,
+  DateTimePicker,
 };

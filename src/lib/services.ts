@@ -1,3 +1,4 @@
+import type { DateTimePickerProps } from "@expo/ui/community/datetime-picker";
 import type { MenuView } from "@expo/ui/community/menu";
 import type { NativeStackNavigationOptions } from "expo-router";
 import { type ComponentProps, type ComponentType, createContext, use } from "react";
@@ -33,6 +34,7 @@ export interface Services {
   files: FileAccess;
   showAlert: (title: string, message?: string, buttons?: AlertButton[]) => void;
   MenuView: ComponentType<ComponentProps<typeof MenuView>>;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Replaces the native navigation header. */
   renderHeader?: NativeStackNavigationOptions["header"];
 }

@@ -2,6 +2,7 @@ import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { SyncBanner } from "@/components/sync/sync-banner";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Text } from "@/components/ui/text";
 import { libraryListSchema } from "@/core/library/library-item";
@@ -31,12 +32,13 @@ export function LibraryControls(): ReactNode {
   });
 
   return (
-    <View>
-      <View className="px-4 pt-1 pb-2">
+    <View className="gap-2">
+      <View className="px-4 pt-1">
         <SegmentedControl options={listOptions} value={selectedList} onChange={selectList} />
       </View>
+      <SyncBanner />
       {itemsByList[selectedList].length > 0 && (
-        <>
+        <View>
           <LibraryFilterChips list={selectedList} />
           <View className="-mb-1.5 flex-row items-center justify-between px-4">
             <Text variant="metadata" color="muted">
@@ -44,7 +46,7 @@ export function LibraryControls(): ReactNode {
             </Text>
             <LibrarySortButton />
           </View>
-        </>
+        </View>
       )}
     </View>
   );

@@ -1,5 +1,4 @@
 import { isEqual } from "es-toolkit";
-import { router } from "expo-router";
 import { useAtom, useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
 
@@ -17,6 +16,8 @@ import {
   selectListAtom,
 } from "@/store/library-view-atoms";
 
+import { AddTitlesButtons } from "./add-titles-buttons";
+
 const EMPTY_LIST_MESSAGES: Record<LibraryList, string> = {
   watched: "Movies and shows you’ve seen will collect here.",
   watchlist: "Save movies and shows here for when you have the time.",
@@ -29,17 +30,7 @@ function EmptyList({ list }: { list: LibraryList }): ReactNode {
       title="Nothing here yet"
       message={EMPTY_LIST_MESSAGES[list]}
     >
-      <Button
-        label="Search for a title"
-        icon="search"
-        className="rounded-full"
-        onPress={() => router.navigate("/search")}
-      />
-      <Button
-        label="Import from another app"
-        variant="plain"
-        onPress={() => router.navigate("/import")}
-      />
+      <AddTitlesButtons />
     </EmptyState>
   );
 }

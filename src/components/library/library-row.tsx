@@ -23,7 +23,10 @@ interface LibraryRowProps {
   item: LibraryItem;
 }
 
-function ItemRow({ item, progressLabel }: LibraryRowProps & { progressLabel?: string }): ReactNode {
+function ItemRow({
+  item,
+  progressLabel,
+}: LibraryRowProps & { progressLabel?: string | null }): ReactNode {
   const openTitle = useOpenTitle();
   const { addToList, confirmRemoval } = useListActions();
   const otherList = getOtherList(item.list);

@@ -1,7 +1,9 @@
-import { Stack, useFocusEffect } from "expo-router";
+import { router, Stack, useFocusEffect } from "expo-router";
 import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
 
+import { IconButton } from "@/components/ui/icon-button";
 import { ScreenList } from "@/components/ui/screen-list";
 import type { LibraryItem } from "@/core/library/library-item";
 import { useSearchBarOptions } from "@/hooks/use-search-bar-options";
@@ -19,6 +21,25 @@ function renderRow({ item }: { item: LibraryItem }): ReactElement {
   return <LibraryRow item={item} />;
 }
 
+function renderHeaderButtons(): ReactNode {
+  return (
+    <View className="flex-row">
+      <IconButton
+        icon="history"
+        fill="none"
+        accessibilityLabel="History"
+        onPress={() => router.navigate("/history")}
+      />
+      <IconButton
+        icon="bar_chart"
+        fill="none"
+        accessibilityLabel="Statistics"
+        onPress={() => router.navigate("/statistics")}
+      />
+    </View>
+  );
+}
+
 export function LibraryScreen(): ReactNode {
   const items = useAtomValue(visibleItemsAtom);
   const searchBarOptions = useSearchBarOptions("Search your library", useSetAtom(libraryQueryAtom));
@@ -28,6 +49,7 @@ export function LibraryScreen(): ReactNode {
     <>
       <Stack.Screen
         options={{
+          headerRight: renderHeaderButtons,
           headerSearchBarOptions: { ...searchBarOptions, placement: "integratedButton" },
         }}
       />

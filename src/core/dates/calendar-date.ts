@@ -18,3 +18,8 @@ export function toCalendarDate(timestamp: Timestamp): CalendarDate {
 export function toLocalNoon(calendarDate: CalendarDate): Timestamp {
   return new Date(`${calendarDate}T12:00:00`).getTime();
 }
+
+/** Returns `YYYY-MM`. */
+export function getCalendarMonth(calendarDate: CalendarDate): string {
+  return calendarDate.slice(0, "YYYY-MM".length);
+}

@@ -1,0 +1,17 @@
+import { formatEpisodeCode } from "@/core/episodes/episode";
+import { getCurrentNumbers, type HistoryEntry } from "@/core/history/history";
+import { formatCount, joinMetadata } from "@/lib/format-text";
+
+/** Returns "2016 · Movie", "S2E4 · Woe’s Hollow" or "S2E1–E3 · 3 episodes". */
+export function describeEntry({ item, marks }: HistoryEntry): string {
+  const [firstMark, ...laterMarks] = marks;
+  if (!firstMark) return joinMetadata(item.releaseYear, "Movie");
+
+  const firstCode = formatEpisodeCode(getCurrentNumbers(firstMark));
+  const lastMark = laterMarks.at(-1);
+  if (!lastMark) return joinMetadata(firstCode, firstMark.episode?.name);
+  return joinMetadata(
+    `${firstCode}–E${getCurrentNumbers(lastMark).episode}`,
+    formatCount(marks.length, "episode"),
+  );
+}

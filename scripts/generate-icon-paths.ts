@@ -1,7 +1,10 @@
 // Usage: npm run icons [-- <Material Symbols name>...]
 // Adds the named icons to icon-paths.json and regenerates the ones that it already lists.
 // The package ships Android drawables only; their path data is also valid SVG.
+// It also copies TMDB's logo out of simple-icons, because importing that bundles every logo.
 import { readFileSync, writeFileSync } from "node:fs";
+
+import { siThemoviedatabase } from "simple-icons";
 
 import iconPaths from "@/components/ui/icon-paths.json";
 
@@ -12,9 +15,14 @@ function readIconPath(iconName: string): string {
   return pathData;
 }
 
+function writeJsonFile(filePath: string, value: unknown): void {
+  writeFileSync(filePath, `${JSON.stringify(value, null, 2)}\n`);
+}
+
 const iconNames = [...Object.keys(iconPaths), ...process.argv.slice(2)].sort();
 const entries = iconNames.map((iconName) => [iconName, readIconPath(iconName)]);
-writeFileSync(
-  "src/components/ui/icon-paths.json",
-  `${JSON.stringify(Object.fromEntries(entries), null, 2)}\n`,
-);
+writeJsonFile("src/components/ui/icon-paths.json", Object.fromEntries(entries));
+writeJsonFile("src/components/settings/tmdb-logo.json", {
+  color: `#${siThemoviedatabase.hex}`,
+  path: siThemoviedatabase.path,
+});

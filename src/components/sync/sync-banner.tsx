@@ -1,7 +1,9 @@
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
 
+import { Icon } from "@/components/ui/icon";
 import { Notice } from "@/components/ui/notice";
 import { syncProblemAtom } from "@/sync/sync-status";
 
@@ -16,15 +18,16 @@ export function SyncBanner(): ReactNode {
   if (bannerMessage === undefined) return null;
 
   return (
-    <Notice
-      icon={icon}
-      title={title}
-      message={bannerMessage}
-      action={{
-        label: "Details",
-        accessibilityLabel: "Sync details",
-        onPress: () => router.navigate("/settings"),
-      }}
-    />
+    <Pressable
+      role="button"
+      accessibilityHint="Opens Settings"
+      onPress={() => router.navigate("/settings")}
+      className="justify-center active:opacity-70"
+    >
+      <Notice icon={icon} title={title} message={bannerMessage} className="pr-11" />
+      <View className="absolute right-8">
+        <Icon name="chevron_right" color="muted" />
+      </View>
+    </Pressable>
   );
 }

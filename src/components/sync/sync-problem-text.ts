@@ -16,7 +16,7 @@ export const SYNC_PROBLEM_TEXT: Record<SyncProblem["kind"], SyncProblemText> = {
     title: "iCloud unavailable",
     advice:
       "Your library is saved on this device. To sync it, sign in to iCloud in the Settings app and turn it on for Cuemark.",
-    bannerMessage: "Your library is saved on this device.",
+    bannerMessage: "Your library stays on this device.",
   },
   unavailable: {
     icon: "cloud_off",

@@ -1,0 +1,1 @@
+export { AutoCompleteScreen as default } from "@/components/settings/auto-complete-screen";

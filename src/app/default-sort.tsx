@@ -1,0 +1,1 @@
+export { DefaultSortScreen as default } from "@/components/settings/default-sort-screen";

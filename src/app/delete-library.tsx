@@ -1,0 +1,1 @@
+export { DeleteLibraryScreen as default } from "@/components/settings/delete-library-screen";

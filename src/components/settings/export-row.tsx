@@ -1,0 +1,20 @@
+import type { ReactNode } from "react";
+
+import { Row } from "@/components/ui/row";
+import { useExportLibrary } from "@/hooks/use-export-library";
+
+interface ExportRowProps {
+  label: string;
+}
+
+export function ExportRow({ label }: ExportRowProps): ReactNode {
+  const { exportLibrary, isExporting } = useExportLibrary();
+  return (
+    <Row
+      icon="ios_share"
+      label={label}
+      value={isExporting ? "Preparing…" : undefined}
+      onPress={exportLibrary}
+    />
+  );
+}

@@ -20,7 +20,7 @@ export interface Box {
 /** SVG source. Nested arrays are concatenated in order, so later items paint over earlier ones. */
 export type Markup = string | readonly Markup[];
 
-export interface Palette {
+interface Palette {
   light: string;
   middle: string;
   dark: string;
@@ -59,7 +59,7 @@ export function createSvg({ palette, seed, viewBox }: SvgOptions, drawContent: S
     },
   });
   const { x, y, width, height } = viewBox;
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${x} ${y} ${width} ${height}">
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${x} ${y} ${width} ${height}" preserveAspectRatio="none">
     <defs>${joinMarkup(definitions)}</defs>${joinMarkup(content)}
   </svg>`;
 }

@@ -36,7 +36,7 @@ export function roughenLine(random: Random, points: readonly Point[], roughness 
 }
 
 /** Fills the canvas below `outline`, which runs from left to right. */
-export function drawLand(outline: readonly Point[], fill: string): Markup {
+function drawLand(outline: readonly Point[], fill: string): Markup {
   return drawPolygon(
     [...outline, [CANVAS.right, CANVAS.height], [CANVAS.left, CANVAS.height]],
     fill,

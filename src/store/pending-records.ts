@@ -1,5 +1,5 @@
 import { sumBy } from "es-toolkit";
-import { atom } from "jotai/vanilla";
+import { atomWithRefresh } from "jotai/vanilla/utils";
 
 import type { StoredRecord } from "@/core/records/stored-record";
 
@@ -9,7 +9,7 @@ import { readSyncState } from "./sync-state";
 import { recordRevisionAtom, updateRecords } from "./update-records";
 
 /** The number of records that wait for upload. */
-export const pendingCountAtom = atom((get) => {
+export const pendingCountAtom = atomWithRefresh((get) => {
   get(recordRevisionAtom);
   const summaries = [...get(recordTableAtom).getSummaries().values()];
   return sumBy(summaries, (summary) => summary.pendingCount);

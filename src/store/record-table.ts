@@ -35,6 +35,8 @@ export class RecordTable {
     if (group === undefined && this.groupKeys.has(groupKey)) {
       group = readGroup(this.storage, groupKey);
       this.loadedGroups.set(groupKey, group);
+      // Reading drops invalid records, which the summary may have counted.
+      if (this.summaries.has(groupKey)) this.loadSummary(groupKey);
     }
     return group ?? [];
   }

@@ -2,6 +2,7 @@ import { switchAccount } from "@/store/accounts";
 import type { AppStore } from "@/store/app-store";
 import { environmentAtom } from "@/store/environment";
 import { libraryStorageAtom } from "@/store/library-atoms";
+import { pendingCountAtom } from "@/store/pending-records";
 import { purgeTombstones } from "@/store/purge-tombstones";
 import { readSyncState, updateSyncState } from "@/store/sync-state";
 
@@ -47,5 +48,7 @@ export async function runSync(
 
   purgeTombstones(store);
   updateSyncState(storage, { lastSyncAt: store.get(environmentAtom).getCurrentTime() });
+  // Setting these atoms makes them read their values again.
   store.set(lastSyncAtAtom);
+  store.set(pendingCountAtom);
 }

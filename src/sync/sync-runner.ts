@@ -107,6 +107,7 @@ export class SyncRunner {
       this.onRetryDue();
       return null;
     }
+    if (error.cause !== undefined) console.warn(`Sync failed in phase ${phase}`, error.cause);
     if (phase === "pull") {
       return { kind: "pullFailed", retryAt: this.pullBackoff.recordFailure(retryAfterSeconds) };
     }

@@ -286,6 +286,7 @@ describe("status", () => {
   });
 
   test("recovers 30 seconds after a rejected request", async () => {
+    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
     jest.spyOn(phone.cloud, "status").mockRejectedValueOnce(new Error("Native call failed"));
     await addArrival();
     expect(getStatus().problem?.kind).toBe("pullFailed");

@@ -1,5 +1,6 @@
 import { addTitle, rateTitle } from "@/store/library-actions";
 import { episodeMarksAtom, libraryItemAtom } from "@/store/library-atoms";
+import { pendingCountAtom } from "@/store/pending-records";
 import { writeRecords } from "@/store/write-records";
 import { eraseLocalLibrary, uploadLibraryAgain } from "@/sync/sync-actions";
 
@@ -99,6 +100,18 @@ test("marks found corrupt in the middle of a pull are pulled again", async () =>
   await syncInOrder(phone, tablet);
 
   expect(tablet.store.get(episodeMarksAtom(DARK.tmdbId))).toHaveLength(10);
+});
+
+test("pending marks that are found corrupt stop counting as waiting", async () => {
+  const phone = new TestDevice();
+  writeRecords(phone.store, createMarkChanges(DARK.tmdbId, 10));
+  phone.openStorage("library").set("records/marks-70523", "{");
+  phone.restart();
+  expect(phone.store.get(pendingCountAtom)).toBe(10);
+
+  await phone.sync();
+
+  expect(phone.store.get(pendingCountAtom)).toBe(0);
 });
 
 test("an invalid payload is backed up and does not stop the other records", async () => {

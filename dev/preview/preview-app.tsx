@@ -15,6 +15,7 @@ import { renderHeader } from "./header";
 import { MenuView } from "./menu-view";
 import { ModalHost } from "./modal";
 import { fetchFromDevice, subscribeToNetworkState } from "./network";
+import { writeRequestedLibrary } from "./requested-library";
 import { StatusBar } from "./status-bar";
 import { TabBarStyle } from "./tab-bar-style";
 
@@ -34,6 +35,8 @@ export async function loadPreviewApp(): Promise<ReactElement> {
     MenuView,
     renderHeader,
   };
+  writeRequestedLibrary(services);
+  await storage.waitUntilSaved();
 
   return (
     <>

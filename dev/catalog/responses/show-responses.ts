@@ -7,6 +7,11 @@ import { buildTitleDetails, getImagePath } from "./title-responses";
 
 const SEASON_IDS_PER_SHOW = 100;
 
+export function getStillPath(show: Show, episode: Episode, today: CalendarDate): string | null {
+  const hasStill = hasAired(episode, today) && !show.missing.includes("backdrop");
+  return hasStill ? `/still-tv-${show.id}-${episode.seasonNumber}-${episode.number}.jpg` : null;
+}
+
 /** An episode has no runtime, still or votes until it airs. */
 export function buildEpisode(show: Show, episode: Episode, today: CalendarDate): ResponseBody {
   const { seasonNumber, number } = episode;
@@ -14,7 +19,6 @@ export function buildEpisode(show: Show, episode: Episode, today: CalendarDate):
   const isFinale = show.seasons.some(
     (season) => season.number > 0 && season.episodes.at(-1) === episode,
   );
-  const hasStill = isAired && !show.missing.includes("backdrop");
   return {
     id: episode.id,
     show_id: show.id,
@@ -26,7 +30,7 @@ export function buildEpisode(show: Show, episode: Episode, today: CalendarDate):
     air_date: episode.airDate,
     production_code: "",
     runtime: isAired ? episode.runtimeMinutes : null,
-    still_path: hasStill ? `/still-tv-${show.id}-${seasonNumber}-${number}.jpg` : null,
+    still_path: getStillPath(show, episode, today),
     vote_average: isAired ? show.voteAverage : 0,
     vote_count: isAired ? Math.ceil(show.voteCount / 50) : 0,
   };

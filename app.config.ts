@@ -1,6 +1,6 @@
 import type { ExpoConfig } from "expo/config";
 
-const BUNDLE_IDENTIFIER = process.env.CUEMARK_BUNDLE_IDENTIFIER ?? "app.cuemark";
+const BUNDLE_IDENTIFIER = process.env.CUEMARK_BUNDLE_IDENTIFIER || "app.cuemark";
 const BACKGROUND_COLOR = "#000000";
 
 const FONT_FAMILIES = [
@@ -22,6 +22,18 @@ const FONT_FAMILIES = [
     ],
   },
 ];
+
+/** The reason codes for the APIs that Apple restricts and that linked packages call. */
+const API_REASONS = {
+  // The app's own files (React Native, MMKV, the image cache) and the files picked for Import.
+  NSPrivacyAccessedAPICategoryFileTimestamp: ["C617.1", "3B52.1"],
+  // The app's own preferences (React Native and Expo's modules).
+  NSPrivacyAccessedAPICategoryUserDefaults: ["CA92.1"],
+  // Elapsed time, for React Native's timers.
+  NSPrivacyAccessedAPICategorySystemBootTime: ["35F9.1"],
+  // Free space for writing files (expo-file-system).
+  NSPrivacyAccessedAPICategoryDiskSpace: ["E174.1"],
+};
 
 function resolveFontPath(packagePath: string): string {
   return `./node_modules/@expo-google-fonts/${packagePath}`;
@@ -47,6 +59,19 @@ const config: ExpoConfig = {
       light: "./assets/icon-light.png",
       dark: "./assets/icon-dark.png",
       tinted: "./assets/icon-tinted.png",
+    },
+    // Without an environment entitlement, signing decides: Development, or Production once distributed.
+    entitlements: {
+      "com.apple.developer.icloud-container-identifiers": [`iCloud.${BUNDLE_IDENTIFIER}`],
+      "com.apple.developer.icloud-services": ["CloudKit"],
+    },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: category,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
     },
   },
   android: {

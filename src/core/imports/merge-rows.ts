@@ -2,6 +2,7 @@ import { maxBy, minBy } from "es-toolkit";
 
 import type { Timestamp } from "@/core/dates/calendar-date";
 import { getWatchTimestamp, type WatchTime } from "@/core/dates/watch-time";
+import { formatEpisodeCode } from "@/core/episodes/episode";
 import type { TitleSnapshot } from "@/core/titles/title";
 
 import type { ImportRow } from "./import-row";
@@ -45,13 +46,14 @@ function chooseRating(rows: ImportRow[]): number | null {
 
 /** Returns one mark per episode, dated by its latest play. */
 function mergeMarks(matchedRows: MatchedRow[]): ExportedMark[] {
-  const marksById = new Map<number, ExportedMark>();
+  const marksByCode = new Map<string, ExportedMark>();
   for (const { row, episode } of matchedRows) {
     if (!episode) continue;
-    const watchedAt = getLatestTime([marksById.get(episode.episodeId)?.watchedAt, row.watchedAt]);
-    marksById.set(episode.episodeId, { ...episode, watchedAt });
+    const code = formatEpisodeCode(episode);
+    const watchedAt = getLatestTime([marksByCode.get(code)?.watchedAt, row.watchedAt]);
+    marksByCode.set(code, { ...episode, watchedAt });
   }
-  return [...marksById.values()];
+  return [...marksByCode.values()];
 }
 
 /** Merges every row about `title` into one item. Any sign of watching outranks a watchlist row. */

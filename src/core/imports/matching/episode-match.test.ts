@@ -64,3 +64,10 @@ test("makes one look-up for a season that is numbered alike", async () => {
   await matchEpisodes(sources, CATALOG_EPISODES, findEpisodeId);
   expect(findEpisodeId).toHaveBeenCalledTimes(1);
 });
+
+test("matches by number in a season whose catalog episodes have no ids", async () => {
+  const source = { season: 1, episode: 2, tvdbId: 7 };
+  const catalogEpisodes = CATALOG_EPISODES.map((episode) => ({ ...episode, episodeId: null }));
+  const matches = await matchEpisodes([source], catalogEpisodes, () => Promise.resolve(null));
+  expect([...matches.values()]).toEqual([{ season: 1, episode: 2, episodeId: null }]);
+});

@@ -40,7 +40,8 @@ async function matchSeason(
   async function lookUpEpisode(source: SourceEpisode): Promise<void> {
     const episodeId = source.tvdbId ? await findEpisodeId(source.tvdbId) : null;
     idMatches.set(source, index.byId.get(episodeId));
-    if (episodeId !== null && episodeId !== getNumberMatch(source)?.episodeId) isRenumbered = true;
+    const idByNumber = getNumberMatch(source)?.episodeId;
+    if (episodeId !== null && idByNumber !== null && episodeId !== idByNumber) isRenumbered = true;
   }
 
   // An inserted or removed episode shifts every later number, so the last one reveals it.
@@ -72,8 +73,9 @@ export async function matchEpisodes(
   catalogEpisodes: CatalogEpisode[],
   findEpisodeId: FindEpisodeId,
 ): Promise<EpisodeMatches> {
+  const episodesWithId = catalogEpisodes.filter((episode) => episode.episodeId !== null);
   const index: EpisodeIndex = {
-    byId: new Map(catalogEpisodes.map((episode) => [episode.episodeId, episode])),
+    byId: new Map(episodesWithId.map((episode) => [episode.episodeId, episode])),
     byNumber: new Map(catalogEpisodes.map((episode) => [getNumberKey(episode), episode])),
   };
   const seasons = groupBy(uniqBy(sources, getSourceEpisodeKey), (source) => String(source.season));

@@ -42,6 +42,10 @@ export class MetadataTable {
     return readCachedJson(this.storage, getEpisodeListKey(titleKey), compiledEpisodeListSchema);
   }
 
+  isEpisodeListStored(titleKey: TitleKey, episodeList: EpisodeList): boolean {
+    return this.storage.getString(getEpisodeListKey(titleKey)) === JSON.stringify(episodeList);
+  }
+
   writeEpisodeList(titleKey: TitleKey, episodeList: EpisodeList): void {
     this.storage.set(getEpisodeListKey(titleKey), JSON.stringify(episodeList));
   }

@@ -11,7 +11,7 @@ import {
   metadataTableAtom,
   metadataWriteCountAtom,
 } from "./metadata-state";
-import { getShowProgressKey } from "./storage-keys";
+import { removeDerivedShowValues } from "./storage-keys";
 
 export interface MetadataUpdate {
   title: TitleRef;
@@ -23,13 +23,14 @@ export interface MetadataUpdate {
 const saveUpdatesAtom = atom(null, (get, set, updates: readonly MetadataUpdate[]) => {
   const table = get(metadataTableAtom);
   for (const { title, metadata, episodeList } of updates) {
+    const titleKey = getTitleKey(title);
     // Written in this order, a crash leaves the progress absent and the title due for a refresh.
-    if (episodeList) {
-      get(libraryStorageAtom).remove(getShowProgressKey(title.tmdbId));
-      table.writeEpisodeList(getTitleKey(title), episodeList);
+    if (episodeList && !table.isEpisodeListStored(titleKey, episodeList)) {
+      removeDerivedShowValues(get(libraryStorageAtom), title.tmdbId);
+      table.writeEpisodeList(titleKey, episodeList);
       set(episodeListWriteCountAtom(title.tmdbId), (count) => count + 1);
     }
-    table.setMetadata(getTitleKey(title), metadata);
+    table.setMetadata(titleKey, metadata);
   }
   set(metadataWriteCountAtom, (count) => count + 1);
 });

@@ -49,7 +49,7 @@ export function SeasonList({ show, seasons, isRefreshing, onRetry }: SeasonListP
         <Notice
           icon="error"
           title={name}
-          message={isRefreshing ? "Loading…" : "These episodes didn’t load."}
+          message={isRefreshing ? "Loading…" : "Couldn’t be loaded"}
           action={isRefreshing ? undefined : retryAction}
           className="mt-3"
         />

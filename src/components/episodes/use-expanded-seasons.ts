@@ -6,11 +6,14 @@ interface ExpandedSeasons {
   toggleSeason: (season: number) => void;
 }
 
-/** Expands each season that becomes `currentSeason`. Only the user collapses one. */
+/**
+ * Expands `currentSeason` whenever it advances. An earlier season is never expanded or collapsed
+ * automatically, because that would move the rows under the user's finger.
+ */
 export function useExpandedSeasons(currentSeason: number): ExpandedSeasons {
   const [expandedSeasons, setExpandedSeasons] = useState([currentSeason]);
   const [previousSeason, setPreviousSeason] = useState(currentSeason);
-  if (currentSeason !== previousSeason) {
+  if (currentSeason > previousSeason) {
     setPreviousSeason(currentSeason);
     setExpandedSeasons(union(expandedSeasons, [currentSeason]));
   }

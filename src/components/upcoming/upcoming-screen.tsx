@@ -1,14 +1,16 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { router } from "expo-router";
+import { router, Stack } from "expo-router";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { Notice } from "@/components/ui/notice";
 import { ScreenList } from "@/components/ui/screen-list";
 import { Text } from "@/components/ui/text";
 import { type CalendarDate, toLocalNoon } from "@/core/dates/calendar-date";
+import { useIsOnline } from "@/hooks/use-is-online";
 import { formatDate, formatRelativeDate } from "@/lib/format-date";
 import { formatCount } from "@/lib/format-text";
 import { todayAtom } from "@/store/environment";
@@ -39,30 +41,44 @@ function DateHeading({ date }: DateHeadingProps): ReactNode {
 
 export function UpcomingScreen(): ReactNode {
   const releases = useAtomValue(upcomingReleasesAtom);
+  const isOnline = useIsOnline();
   return (
-    <ScreenList
-      data={releases}
-      keyExtractor={({ item, date }) => `${date}/${item.key}`}
-      renderItem={({ item: release, index }) => (
-        <View>
-          {release.date !== releases[index - 1]?.date && <DateHeading date={release.date} />}
-          <UpcomingRow release={release} />
-        </View>
-      )}
-      ListEmptyComponent={
-        <EmptyState
-          icon="calendar_month"
-          title="Nothing coming up"
-          message="New episodes of your shows and releases on your Watchlist will appear here."
-        >
-          <Button
-            label="Search for a title"
-            icon="search"
-            className="rounded-full"
-            onPress={() => router.dismissTo("/search")}
-          />
-        </EmptyState>
-      }
-    />
+    <>
+      <Stack.Screen options={{ title: "Upcoming" }} />
+      <ScreenList
+        data={releases}
+        keyExtractor={({ item, date }) => `${date}/${item.key}`}
+        renderItem={({ item: release, index }) => (
+          <View>
+            {release.date !== releases[index - 1]?.date && <DateHeading date={release.date} />}
+            <UpcomingRow release={release} />
+          </View>
+        )}
+        ListHeaderComponent={
+          isOnline ? null : (
+            <Notice
+              icon="wifi_off"
+              title="Showing saved dates"
+              message="They’ll update when you’re back online."
+              className="mt-2"
+            />
+          )
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="calendar_month"
+            title="Nothing coming up"
+            message="New episodes of your shows and releases on your Watchlist will appear here."
+          >
+            <Button
+              label="Search for a title"
+              icon="search"
+              className="rounded-full"
+              onPress={() => router.dismissTo("/search")}
+            />
+          </EmptyState>
+        }
+      />
+    </>
   );
 }

@@ -37,8 +37,9 @@ export function HeroCarousel({ slides, height, scrollY }: HeroCarouselProps): Re
         showsHorizontalScrollIndicator={false}
         onScroll={trackPageOffset}
       >
-        {slides.map((slide) => (
-          <View key={slide.key} style={{ width, height }}>
+        {slides.map((slide, index) => (
+          // The scroll offset belongs to an index, and stays there when the slides are reordered.
+          <View key={index} style={{ width, height }}>
             {slide.kind === "collection" ? (
               <HeroCollectionPage collection={slide.subject} />
             ) : (

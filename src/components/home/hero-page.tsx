@@ -1,13 +1,13 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { formatVoteAverage, joinLabel } from "@/lib/format-text";
 
-/** A longer name wraps at the hero size, so it is set smaller. */
-const MAX_SHORT_NAME_LENGTH = 16;
+/** The screen width that a name needs per character to fit on one line at the hero size. */
+const WIDTH_PER_CHARACTER = 24;
 
 interface HeroPageProps {
   caption: string;
@@ -28,6 +28,7 @@ export function HeroPage({
   onPress,
   children,
 }: HeroPageProps): ReactNode {
+  const isLongName = name.length * WIDTH_PER_CHARACTER > useWindowDimensions().width;
   return (
     <>
       <Pressable
@@ -36,15 +37,14 @@ export function HeroPage({
         onPress={onPress}
         className="flex-1 items-center justify-end gap-1 px-6 pb-3.5 active:opacity-70"
       >
-        <Text variant="label" color="accent" className="max-w-xl text-center" numberOfLines={2}>
-          {caption}
-        </Text>
+        <View className="max-w-xl rounded-xl bg-background/60 px-2.5 py-1">
+          <Text variant="label" color="accent" className="text-center" numberOfLines={2}>
+            {caption}
+          </Text>
+        </View>
         <Text
           variant="hero"
-          className={clsx(
-            "max-w-xl text-center",
-            name.length > MAX_SHORT_NAME_LENGTH && "text-[30px] leading-[36px]",
-          )}
+          className={clsx("max-w-xl text-center", isLongName && "text-[30px] leading-[36px]")}
           numberOfLines={2}
         >
           {name}

@@ -74,7 +74,7 @@ export function HomeScrollView({
         }
       >
         {renderHeader(scrollY)}
-        <View style={{ paddingHorizontal: sideInset, paddingBottom: insets.bottom + 32 }}>
+        <View style={{ paddingHorizontal: sideInset, paddingBottom: insets.bottom + 16 }}>
           {children}
         </View>
       </Animated.ScrollView>

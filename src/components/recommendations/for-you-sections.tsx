@@ -7,14 +7,14 @@ import { formatReason } from "@/core/recommendations/reasons";
 import { LIST_ICONS } from "@/lib/labels";
 
 import { RecommendationCard } from "./recommendation-card";
-import { TopPickRow } from "./top-pick-row";
+import { TopPick } from "./top-pick";
 
 export function ForYouSections({ topPicks, becauseRows }: ForYouPage): ReactNode {
   return (
     <>
       <Section icon="thumb_up" title="Top picks">
-        {topPicks.map((pick) => (
-          <TopPickRow key={pick.key} pick={pick} />
+        {topPicks.map((pick, index) => (
+          <TopPick key={pick.key} pick={pick} isBest={index === 0} />
         ))}
       </Section>
       {becauseRows.map(({ seedItem, recommendations }) => (

@@ -10,8 +10,8 @@ import { joinLabel } from "@/lib/format-text";
 import { type PickProps, usePick } from "./use-pick";
 
 export function PickRow(props: PickProps): ReactNode {
-  const { item } = props.pick;
-  const { timing, availability, reason, openDetail, openOffers, hideForOneDay } = usePick(props);
+  const { title, timing, availability, reason, openDetail, openOffers, hideForOneDay } =
+    usePick(props);
   const menuItems: MenuItem[] = [
     { label: "Where to watch", icon: "play_circle", onSelect: openOffers },
     { label: "Not tonight", icon: "visibility_off", onSelect: hideForOneDay },
@@ -20,11 +20,11 @@ export function PickRow(props: PickProps): ReactNode {
   return (
     <Card className="py-1.5">
       <TitleRow
-        title={item}
-        accessibilityLabel={joinLabel(item.title, timing, availability, reason)}
+        title={title}
+        accessibilityLabel={joinLabel(title.title, timing, availability, reason)}
         onPress={openDetail}
         control={
-          <Menu accessibilityLabel={`More options for ${item.title}`} sections={[menuItems]}>
+          <Menu accessibilityLabel={`More options for ${title.title}`} sections={[menuItems]}>
             <IconCircle icon="more_horiz" color="muted" fill="none" />
           </Menu>
         }

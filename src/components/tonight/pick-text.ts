@@ -28,7 +28,7 @@ export function formatPickTiming(
   const episodeCode = episode && formatEpisodeCode(episode);
   if (runtimeMinutes === null) return joinMetadata(episodeCode, "Length unknown");
   const endTime = formatTime(now + runtimeMinutes * MINUTE_MS);
-  return joinMetadata(episodeCode, formatRuntime(runtimeMinutes), `Ends ${endTime}`);
+  return joinMetadata(episodeCode, formatRuntime(runtimeMinutes), `Ends\u00a0${endTime}`);
 }
 
 export function formatAvailability(availability: Availability): string {

@@ -3,7 +3,7 @@ import { useAtomValue, useStore } from "jotai";
 import type { Timestamp } from "@/core/dates/calendar-date";
 import { getAvailability } from "@/core/recommendations/my-services";
 import type { TonightCandidate } from "@/core/recommendations/tonight-candidates";
-import { useOpenTitle } from "@/hooks/use-open-title";
+import { type TitlePreview, useOpenTitle } from "@/hooks/use-open-title";
 import { openInAppBrowser } from "@/lib/external-links";
 import { playSelectionHaptic } from "@/lib/haptics";
 import { actionToastAtom } from "@/lib/toasts";
@@ -18,6 +18,7 @@ export interface PickProps {
 }
 
 interface PickPresentation {
+  title: TitlePreview;
   timing: string;
   availability: string;
   reason: string;
@@ -35,10 +36,8 @@ export function usePick({ pick, now }: PickProps): PickPresentation {
   const openTitle = useOpenTitle();
   const availability = getAvailability(metadata, settings);
   const offersLink = availability.kind === "unknown" ? null : metadata?.streaming?.link;
-
-  function openDetail(): void {
-    openTitle({ ...item, backdropPath: metadata?.backdropPath });
-  }
+  const title = { ...item, backdropPath: metadata?.backdropPath };
+  const openDetail = (): void => openTitle(title);
 
   function hideForOneDay(): void {
     playSelectionHaptic();
@@ -50,6 +49,7 @@ export function usePick({ pick, now }: PickProps): PickPresentation {
   }
 
   return {
+    title,
     timing: formatPickTiming(pick, now),
     availability: formatAvailability(availability),
     reason: formatPickReason(pick, now),

@@ -2,13 +2,19 @@ import { createItem } from "../../../tests/support/recommendation-fixtures";
 import { formatReason } from "./reasons";
 
 describe("formatReason", () => {
-  it("quotes a high rating", () => {
+  it("cites a high rating", () => {
     expect(formatReason(createItem(1, { title: "Arrival", userRating: 9 }))).toBe(
       "Because you rated Arrival 9",
     );
   });
 
-  it("does not quote a mediocre rating", () => {
+  it("puts a title that ends in a digit in quotes", () => {
+    expect(formatReason(createItem(1, { title: "Paddington 2", userRating: 9 }))).toBe(
+      "Because you rated “Paddington 2” 9",
+    );
+  });
+
+  it("does not cite a mediocre rating", () => {
     expect(formatReason(createItem(1, { title: "Arrival", userRating: 6 }))).toBe(
       "Because you watched Arrival",
     );

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedScrollHandler, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { Fade } from "@/components/ui/fade";
 import { useContentLayout } from "@/hooks/use-content-layout";
 
 import { type Artwork, Backdrop } from "./backdrop";

@@ -15,6 +15,7 @@ import { renderHeader } from "./header";
 import { MenuView } from "./menu-view";
 import { ModalHost } from "./modal";
 import { fetchFromDevice, subscribeToNetworkState } from "./network";
+import { PreviewDatePicker } from "./preview-date-picker";
 import { writeRequestedLibrary } from "./requested-library";
 import { StatusBar } from "./status-bar";
 import { TabBarStyle } from "./tab-bar-style";
@@ -33,6 +34,7 @@ export async function loadPreviewApp(): Promise<ReactElement> {
     files: browserFiles,
     showAlert,
     MenuView,
+    DateTimePicker: PreviewDatePicker,
     renderHeader,
   };
   writeRequestedLibrary(services);

@@ -1,4 +1,4 @@
-import { range } from "es-toolkit";
+import { mapValues, range } from "es-toolkit";
 
 import { createRandom, type Random } from "../artwork/drawing/random";
 import { generateMovie, generateShow } from "../catalog/generated-titles";
@@ -53,13 +53,15 @@ function generateShowEntries(
 }
 
 /** Generates `scale` times 4,700 movies, 300 shows and 50,000 marks. `seed` decides the rest. */
-export function generateLibrary(seed: string, scale: 0.1 | 1 | 10 = 1): Library {
+export function generateLibrary(seed: string, scale = 1): Library {
   const random = createRandom(seed);
-  const { movies, shows, marks } = LARGE_LIBRARY_COUNTS;
+  const { movies, shows, marks } = mapValues(LARGE_LIBRARY_COUNTS, (count) =>
+    Math.round(count * scale),
+  );
   return {
     entries: [
-      ...range(movies * scale).map((index) => generateMovieEntry(index, random)),
-      ...generateShowEntries(range(shows * scale).map(generateShow), marks * scale, random),
+      ...range(movies).map((index) => generateMovieEntry(index, random)),
+      ...generateShowEntries(range(shows).map(generateShow), marks, random),
     ],
     settings: { providerIds: SAMPLE_PROVIDER_IDS },
   };

@@ -1,6 +1,7 @@
 import type { Timestamp } from "@/core/dates/calendar-date";
 import type { LibraryItem } from "@/core/library/library-item";
 import type { Recommendation, RecommendationCache } from "@/core/recommendations/recommendation";
+import type { TonightCandidate } from "@/core/recommendations/tonight-candidates";
 import { getTitleKey, type TitleSummary, toTitleSnapshot } from "@/core/titles/title";
 import type { TitleMetadata } from "@/core/titles/title-metadata";
 
@@ -45,6 +46,23 @@ export function createMetadata(overrides: Partial<TitleMetadata> = {}): TitleMet
     releaseDate: "2020-06-01",
     streaming: null,
     fetchedAt: 0,
+    ...overrides,
+  };
+}
+
+export function createCandidate(
+  tmdbId: number,
+  overrides: Partial<TonightCandidate> = {},
+): TonightCandidate {
+  return {
+    item: createItem(tmdbId),
+    mediaType: "movie",
+    genreIds: [],
+    runtimeMinutes: 100,
+    metadata: null,
+    episode: null,
+    progress: null,
+    affinity: undefined,
     ...overrides,
   };
 }

@@ -58,7 +58,6 @@ export function HomeScrollView({
   return (
     <>
       <Animated.ScrollView
-        testID="home-scroll-view"
         contentInsetAdjustmentBehavior="never"
         showsVerticalScrollIndicator={false}
         onScroll={trackScrollY}

@@ -1,6 +1,6 @@
 import { computeShowProgress } from "@/core/episodes/compute-show-progress";
 
-import { createItem, createMetadata } from "../../../tests/support/recommendation-fixtures";
+import { createCandidate, createMetadata } from "../../../tests/support/recommendation-fixtures";
 import type { TonightCandidate } from "./tonight-candidates";
 import {
   findFilterToRelax,
@@ -12,23 +12,6 @@ import {
 
 const DRAMA_GENRE_ID = 18;
 const NETFLIX = { id: 8, name: "Netflix", logoPath: null };
-
-function createCandidate(
-  tmdbId: number,
-  overrides: Partial<TonightCandidate> = {},
-): TonightCandidate {
-  return {
-    item: createItem(tmdbId),
-    mediaType: "movie",
-    genreIds: [],
-    runtimeMinutes: 100,
-    metadata: null,
-    episode: null,
-    progress: null,
-    affinity: undefined,
-    ...overrides,
-  };
-}
 
 function getPickIds(candidates: TonightCandidate[], filter: Partial<TonightFilter>): number[] {
   return selectTonightPicks(candidates, { ...NO_TONIGHT_FILTER, ...filter }).map(

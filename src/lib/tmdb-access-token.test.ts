@@ -1,10 +1,10 @@
 import { getTmdbAccessToken } from "./tmdb-access-token";
 
-it("returns the token without surrounding whitespace", () => {
+test("returns the token without surrounding whitespace", () => {
   expect(getTmdbAccessToken({ tmdbReadAccessToken: " abc.def\n" })).toBe("abc.def");
 });
 
-it.each([
+test.each([
   ["the configuration is absent", undefined],
   ["the token is missing", {}],
   ["the token is empty", { tmdbReadAccessToken: "" }],

@@ -16,7 +16,7 @@ function createStore(nativeResult: unknown) {
 }
 
 describe("pull", () => {
-  it.each([null, "dG9rZW4="])(
+  test.each([null, "dG9rZW4="])(
     "passes the change token %p to the native module",
     async (changeToken) => {
       const { nativeStore, store } = createStore(PAGE);
@@ -25,27 +25,27 @@ describe("pull", () => {
     },
   );
 
-  it("returns a page unchanged", async () => {
+  test("returns a page unchanged", async () => {
     const { store } = createStore(PAGE);
     expect(await store.pull(null)).toEqual(PAGE);
   });
 
-  it("reads an omitted change tag as null", async () => {
+  test("reads an omitted change tag as null", async () => {
     const { store } = createStore({ ...PAGE, records: [{ id: "70523-1-1", payload: "{}" }] });
     expect(await store.pull(null)).toMatchObject({ records: [{ changeTag: null }] });
   });
 
-  it("accepts an empty payload, so that one invalid record does not fail its page", async () => {
+  test("accepts an empty payload, so that one invalid record does not fail its page", async () => {
     const { store } = createStore({ ...PAGE, records: [{ ...RECORD, payload: "" }] });
     expect(await store.pull(null)).toMatchObject({ records: [{ payload: "" }] });
   });
 
-  it("returns an error with its retry delay", async () => {
+  test("returns an error with its retry delay", async () => {
     const { store } = createStore({ error: { code: "other", retryAfterSeconds: 12.5 } });
     expect(await store.pull(null)).toEqual({ error: { code: "other", retryAfterSeconds: 12.5 } });
   });
 
-  it.each([
+  test.each([
     ["a page without a change token", { records: [], moreComing: false }],
     ["a record without an id", { ...PAGE, records: [{ payload: "{}" }] }],
     ["an unknown error code", { error: { code: "zoneBusy" } }],
@@ -56,26 +56,26 @@ describe("pull", () => {
 });
 
 describe("push", () => {
-  it("passes the records to the native module", async () => {
+  test("passes the records to the native module", async () => {
     const { nativeStore, store } = createStore({ records: [], errors: [] });
     await store.push([RECORD]);
     expect(nativeStore.push).toHaveBeenCalledWith([RECORD]);
   });
 
-  it("returns both the saved records and the errors of a partial failure", async () => {
+  test("returns both the saved records and the errors of a partial failure", async () => {
     const partialFailure = { records: [RECORD], errors: [{ code: "quotaExceeded" }] };
     const { store } = createStore(partialFailure);
     expect(await store.push([RECORD])).toEqual(partialFailure);
   });
 
-  it("rejects a result without an errors array", async () => {
+  test("rejects a result without an errors array", async () => {
     const { store } = createStore({ records: [RECORD] });
     await expect(store.push([RECORD])).rejects.toBeInstanceOf(ZodError);
   });
 });
 
 describe("status", () => {
-  it.each([
+  test.each([
     { state: "available", accountId: "_4f2a" },
     { state: "signedOut" },
     { state: "unavailable" },
@@ -84,7 +84,7 @@ describe("status", () => {
     expect(await store.status()).toEqual(status);
   });
 
-  it("rejects an empty account id, which would open another library", async () => {
+  test("rejects an empty account id, which would open another library", async () => {
     const { store } = createStore({ state: "available", accountId: "" });
     await expect(store.status()).rejects.toBeInstanceOf(ZodError);
   });

@@ -6,7 +6,12 @@ import { TextButton } from "@/components/ui/text-button";
 import { playSelectionHaptic } from "@/lib/haptics";
 import { syncNow } from "@/sync/sync-actions";
 
-export function SyncNowButton(): ReactNode {
+interface SyncNowButtonProps {
+  isTransferring?: boolean;
+}
+
+/** Becomes a spinner during the run that it starts, and during any large transfer. */
+export function SyncNowButton({ isTransferring = false }: SyncNowButtonProps): ReactNode {
   const store = useStore();
   const [isSyncing, setIsSyncing] = useState(false);
 
@@ -17,6 +22,6 @@ export function SyncNowButton(): ReactNode {
     setIsSyncing(false);
   }
 
-  if (isSyncing) return <Spinner className="w-16" />;
+  if (isSyncing || isTransferring) return <Spinner className="w-16" />;
   return <TextButton label="Sync now" onPress={() => void runSync()} />;
 }

@@ -33,7 +33,7 @@ export const SYNC_PROBLEM_TEXT: Record<SyncProblem["kind"], SyncProblemText> = {
     icon: "cloud_alert",
     title: "iCloud storage is full",
     advice:
-      "Your changes are saved on this device. To upload them, free up space under iCloud in the Settings app.",
+      "Your changes are saved on this device. To upload them, free up space in iCloud. You can manage its storage in the Settings app.",
     bannerMessage: "New changes stay on this device.",
   },
   pushFailed: {

@@ -38,7 +38,7 @@ export function SyncStatusCard(): ReactNode {
             {summary.subtitle}
           </Text>
         </View>
-        {canSyncNow && <SyncNowButton />}
+        {canSyncNow && <SyncNowButton isTransferring={summary.isTransferring} />}
       </View>
       {summary.progress && <ProgressBar {...summary.progress} />}
       {summary.advice !== undefined && (

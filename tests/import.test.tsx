@@ -7,7 +7,7 @@ import versionOneExport from "./fixtures/library-export-v1.json";
 import { getAlert } from "./support/alerts";
 import { advanceTime } from "./support/clock";
 import { createArchive, createFile, toPickedFile } from "./support/import-fixtures";
-import { goBack, navigateTo, pressButton, pressElement } from "./support/interactions";
+import { goBack, navigateTo, pressButton } from "./support/interactions";
 import { renderApp, type RenderedApp } from "./support/render-app";
 
 const RATINGS_FILE = createFile(
@@ -98,7 +98,8 @@ test("leaves out custom lists when the user turns them off", async () => {
     ),
   );
   await chooseFiles();
-  await pressElement(screen.getByRole("checkbox", { name: "Add my lists to the Watchlist" }));
+  fireEvent(screen.getByRole("switch", { name: "Include my lists" }), "valueChange", false);
+  await advanceTime();
   expect(screen.getByRole("button", { name: "Import 2 titles" })).toBeEnabled();
 });
 

@@ -1,9 +1,6 @@
 import type { ReactNode } from "react";
 
-import { Card } from "@/components/ui/card";
-import { Icon } from "@/components/ui/icon";
 import { Notice } from "@/components/ui/notice";
-import { CheckRow } from "@/components/ui/row";
 import { isEmptyPlan } from "@/core/imports/import-plan";
 import { useImportContext } from "@/hooks/use-import-context";
 import { countOmittedRows, type ImportPreview } from "@/jobs/import/import-preview";
@@ -11,6 +8,7 @@ import { getPosterTitles } from "@/jobs/import/import-state";
 import { retryFailedLookups, setIncludingLists } from "@/jobs/import/prepare-import";
 import { formatCount } from "@/lib/format-text";
 
+import { ListsSwitch } from "./lists-switch";
 import { SOURCE_GUIDES } from "./source-guides";
 import { StepHeader } from "./step-header";
 import { TotalsCard } from "./totals-card";
@@ -43,15 +41,10 @@ export function PreviewHeader({ preview }: { preview: ImportPreview }): ReactNod
       />
       {!isEmptyPlan(plan) && <TotalsCard plan={plan} />}
       {hasLists && (
-        <Card className="mx-4 mt-3">
-          <CheckRow
-            role="checkbox"
-            label="Add my lists to the Watchlist"
-            leading={<Icon name="list" color="accent" />}
-            isChecked={draft.isIncludingLists}
-            onPress={() => void setIncludingLists(context, preview, !draft.isIncludingLists)}
-          />
-        </Card>
+        <ListsSwitch
+          isOn={draft.isIncludingLists}
+          onChange={(isOn) => void setIncludingLists(context, preview, isOn)}
+        />
       )}
       {failedCount > 0 && (
         <Notice

@@ -1,3 +1,4 @@
+import { useKeepAwake } from "expo-keep-awake";
 import { useStore } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -53,6 +54,8 @@ function ProgressCard({ isMatching, completedCount, totalCount }: ProgressCardPr
 }
 
 export function ProgressStep({ state }: { state: WorkingState }): ReactNode {
+  // Matching can outlast Auto-Lock, which would suspend the app.
+  useKeepAwake("import", { suppressDeactivateWarnings: true });
   const store = useStore();
   const { activity, progress, titles, cancelledState } = state;
   return (

@@ -20,7 +20,7 @@ export function SourceGuideRow({ guide, isExpanded, onToggle }: SourceGuideRowPr
         role="button"
         aria-expanded={isExpanded}
         onPress={onToggle}
-        className="flex-row items-center gap-3 px-4 py-3 active:bg-separator"
+        className="flex-row items-center gap-3 px-4 py-2.5 active:bg-separator"
       >
         <IconCircle icon={guide.icon} color="accent" fill="accent" />
         <View className="flex-1">

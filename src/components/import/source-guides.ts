@@ -15,7 +15,7 @@ export const SOURCE_GUIDES: Record<ImportSource, SourceGuide> = {
     contents: "Diary, ratings, watchlist and lists",
     steps: [
       "On letterboxd.com, open Settings, then Data.",
-      "Select Export your data and save the ZIP.",
+      "Export your data and save the ZIP.",
       "Choose that ZIP here, without unzipping it.",
     ],
   },

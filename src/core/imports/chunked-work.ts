@@ -1,7 +1,7 @@
 /** Resolves after the event loop has run. Rejects if the work has been cancelled. */
 export type YieldControl = () => Promise<void>;
 
-const CHUNK_ROW_COUNT = 500;
+const CHUNK_ROW_COUNT = 250;
 
 /**
  * Calls `visit` for each item, and yields after about `CHUNK_ROW_COUNT` rows so that the screen

@@ -17,7 +17,7 @@ export type TitleMatch =
   /** The catalog did not answer, so the title may still have a match. */
   | { status: "failed" };
 
-/** Hermes has no Unicode property escapes, so this lists the punctuation and symbol ranges. */
+/** Spaces, punctuation and symbols. The letters and digits of every script remain. */
 const NON_WORD_CHARACTERS = /[^a-z0-9\u00c0-\u1fff\u3040-\ufffd]|[×÷ʼ・]/g;
 
 /** Removes the differences between two spellings of a title: case, accents and punctuation. */

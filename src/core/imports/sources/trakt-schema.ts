@@ -52,7 +52,7 @@ const watchedSeasonSchema = z.object({
 });
 
 /** An entry of any file in a Trakt export. The date field that it has tells what it records. */
-export const traktEntrySchema = z.object({
+const entrySchema = z.object({
   type: allowAbsent(z.string()),
   movie: allowAbsent(mediaSchema),
   show: allowAbsent(mediaSchema),
@@ -66,4 +66,7 @@ export const traktEntrySchema = z.object({
   listed_at: allowAbsent(timeSchema),
   hidden_at: allowAbsent(timeSchema),
 });
-export type TraktEntry = z.infer<typeof traktEntrySchema>;
+export type TraktEntry = z.infer<typeof entrySchema>;
+
+/** Compiled, because a history has tens of thousands of entries. */
+export const traktEntrySchema = z.compile(entrySchema);

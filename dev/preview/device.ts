@@ -12,3 +12,21 @@ export function getStandInUrl(): string {
   const namespace = localStorage.getItem(NAMESPACE_STORAGE_KEY) ?? DEFAULT_NAMESPACE;
   return `${location.origin}${STAND_IN_PATH}/${namespace}`;
 }
+
+const RELAUNCH_CHANNEL_NAME = "relaunch";
+
+/** Reloads the app in every frame and tab of this browser context. */
+export function relaunchDevices(): void {
+  new BroadcastChannel(RELAUNCH_CHANNEL_NAME).postMessage(null);
+}
+
+export function listenForRelaunch(): void {
+  new BroadcastChannel(RELAUNCH_CHANNEL_NAME).addEventListener("message", () => location.reload());
+}
+
+/** Frames share their page's history, so going back in one would also navigate the other. */
+export function detachFrameFromHistory(): void {
+  if (window.parent === window) return;
+  history.pushState = (state, title, url) => history.replaceState(state, title, url);
+  history.go = () => {};
+}

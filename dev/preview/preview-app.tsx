@@ -8,7 +8,7 @@ import { Root } from "@/root";
 import { loadStandInServices } from "../stand-in-services";
 import { loadBrowserStorage } from "../storage/browser-storage";
 import { showAlert } from "./alert";
-import { getDeviceId, getStandInUrl } from "./device";
+import { detachFrameFromHistory, getDeviceId, getStandInUrl, listenForRelaunch } from "./device";
 import { browserFiles } from "./files";
 import { loadFonts } from "./fonts";
 import { renderHeader } from "./header";
@@ -22,6 +22,8 @@ import { TabBarStyle } from "./tab-bar-style";
 
 /** Loads the app for a browser, with stand-ins for the services and controls of an iPhone. */
 export async function loadPreviewApp(): Promise<ReactElement> {
+  detachFrameFromHistory();
+  listenForRelaunch();
   const [standInServices, storage] = await Promise.all([
     loadStandInServices(getStandInUrl(), fetchFromDevice),
     loadBrowserStorage(getDeviceId()),

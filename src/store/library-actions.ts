@@ -10,7 +10,7 @@ import {
 } from "@/core/records/record-changes";
 import { getTitleKey, type TitleRef, type TitleSnapshot } from "@/core/titles/title";
 
-import { getLibraryAccountId } from "./accounts";
+import { libraryAccountIdAtom } from "./accounts";
 import type { AppStore } from "./app-store";
 import { dismissalsAtom, libraryItemsAtom, settingsAtom } from "./library-atoms";
 import { applyStoredReset, eraseRecords } from "./library-reset";
@@ -74,7 +74,7 @@ export function restoreDismissedTitle(store: AppStore, ref: TitleRef): RecordCha
 
 /** Erases everything except settings, on every device of the account. It cannot be undone. */
 export function deleteAllLibraryData(store: AppStore): void {
-  if (getLibraryAccountId(store) === null) {
+  if (store.get(libraryAccountIdAtom) === null) {
     // A `libraryReset` record would erase the cloud library of the account that signs in later.
     eraseRecords(store, getActionTime(store).monotonicNow);
     return;

@@ -5,6 +5,7 @@ import { type EpisodeMark, isLiveRecord } from "@/core/records/record";
 import type { TitleKey } from "@/core/titles/title";
 
 import {
+  allMarksWriteCountAtom,
   dismissalsStateAtom,
   itemsStateAtom,
   markWriteCountAtom,
@@ -35,6 +36,9 @@ export const libraryStorageIdAtom = atom((get) => get(storageIdStateAtom));
 export const markRevisionAtom = atomFamily((tmdbId: number) =>
   atom((get) => get(openCountAtom) + get(markWriteCountAtom(tmdbId))),
 );
+
+/** Like `markRevisionAtom`, for the marks of any show. */
+export const allMarksRevisionAtom = atom((get) => get(openCountAtom) + get(allMarksWriteCountAtom));
 
 /** The show's live marks, in no particular order. They are read from storage on first use. */
 export const episodeMarksAtom = atomFamily((tmdbId: number) =>

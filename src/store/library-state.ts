@@ -25,6 +25,7 @@ export const itemsStateAtom = atom<ReadonlyMap<TitleKey, LibraryItem>>(new Map()
 export const dismissalsStateAtom = atom<ReadonlyMap<TitleKey, Dismissal>>(new Map());
 export const settingsStateAtom = atomWithLazy<Settings>(throwUninitialized);
 export const openCountAtom = atom(0);
+export const allMarksWriteCountAtom = atom(0);
 export const markWriteCountAtom = atomFamily((_tmdbId: number) => atom(0));
 
 /** Updates the atoms that show the records in `refs`, and notifies subscribers once. */
@@ -47,6 +48,7 @@ export const publishRecordsAtom = atom(null, (get, set, refs: readonly RecordRef
     refreshTitles(table, dismissals, dismissalRefs, readDismissal),
   );
   for (const showId of showIds) set(markWriteCountAtom(showId), (count) => count + 1);
+  if (showIds.size > 0) set(allMarksWriteCountAtom, (count) => count + 1);
   if (hasSetting) set(settingsStateAtom, readSettings(table, get(environmentAtom).deviceRegion));
 });
 

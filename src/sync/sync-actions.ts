@@ -1,4 +1,4 @@
-import { getLibraryAccountId, openCurrentLibrary } from "@/store/accounts";
+import { libraryAccountIdAtom, openCurrentLibrary } from "@/store/accounts";
 import type { AppStore } from "@/store/app-store";
 import { libraryStorageAtom } from "@/store/library-atoms";
 import { requeueAllRecords } from "@/store/pending-records";
@@ -29,7 +29,7 @@ export async function waitForCompletePull(store: AppStore): Promise<boolean> {
 
   const problemKind = store.get(runProblemAtom)?.kind;
   // iCloud stays unavailable on a device where it is restricted, which must still be able to import.
-  if (problemKind === "unavailable") return getLibraryAccountId(store) === null;
+  if (problemKind === "unavailable") return store.get(libraryAccountIdAtom) === null;
   return problemKind === "signedOut" || problemKind === "zoneDeleted";
 }
 

@@ -1,7 +1,7 @@
 import type { RecordChange, SyncRecord } from "@/core/records/record";
 import { createMarkChange, createMarkTombstone } from "@/core/records/record-changes";
 import { getRecordKey } from "@/core/records/record-id";
-import { getLibraryAccountId } from "@/store/accounts";
+import { libraryAccountIdAtom } from "@/store/accounts";
 import {
   addTitle,
   deleteAllLibraryData,
@@ -60,7 +60,7 @@ export class SimulatedDevice extends TestDevice {
   }
 
   private logWrites(previousRecords: Map<string, SyncRecord>): void {
-    const accountId = getLibraryAccountId(this.store);
+    const accountId = this.store.get(libraryAccountIdAtom);
     const isBeforeFirstPull = !readSyncState(this.store.get(libraryStorageAtom)).hasCompletedPull;
     for (const [recordKey, record] of this.getRecordsByKey()) {
       const replacedRecord = previousRecords.get(recordKey);

@@ -5,6 +5,6 @@ export function getCatalogOverrides(
   environment: Record<string, string | undefined>,
 ): Partial<Omit<CatalogConfig, "fetch">> {
   const { TMDB_API_BASE_URL: baseUrl, TMDB_READ_ACCESS_TOKEN: accessToken } = environment;
-  if (baseUrl) return accessToken ? { baseUrl, accessToken } : { baseUrl };
+  if (baseUrl) return { baseUrl };
   return accessToken ? createTmdbConfig(accessToken) : {};
 }

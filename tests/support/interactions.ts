@@ -68,7 +68,7 @@ export async function selectTab(title: "Home" | "Library" | "Search" | "Settings
     provenance: 1,
     actionOrigin: "user",
   };
-  act(() => tabBar.props.onTabSelected({ nativeEvent }));
+  act(() => void tabBar.props.onTabSelected({ nativeEvent }));
   await advanceTime();
 }
 

@@ -21,30 +21,27 @@ export function createTestServices(overrides: Partial<Services> = {}): TestServi
   const getCurrentTime = () => Date.now();
   const catalog = createCatalogStandIn({ getCurrentTime });
   const cloud = createFakeCloud();
+  const offlineCloud = cloud.connectDevice();
+  offlineCloud.setCondition("offline");
   const requests: URL[] = [];
   const networkListeners = new Set<(isOnline: boolean) => void>();
   let isOnline = true;
-
-  async function sendIfOnline<Result>(send: () => Result | Promise<Result>): Promise<Result> {
-    if (!isOnline) throw new TypeError("Network request failed");
-    return send();
-  }
 
   const services: Services = {
     catalog: {
       baseUrl: "http://localhost/3",
       imageBaseUrl: "http://localhost/t/p",
       accessToken: "test-token",
-      fetch: (request) =>
-        sendIfOnline(() => {
-          requests.push(new URL(request.url));
-          return catalog.app.fetch(request);
-        }),
+      async fetch(request) {
+        if (!isOnline) throw new TypeError("Network request failed");
+        requests.push(new URL(request.url));
+        return catalog.app.fetch(request);
+      },
     },
     cloudStore: {
       status: () => cloud.status(),
-      pull: (changeToken) => sendIfOnline(() => cloud.pull(changeToken)),
-      push: (records) => sendIfOnline(() => cloud.push(records)),
+      pull: (changeToken) => (isOnline ? cloud : offlineCloud).pull(changeToken),
+      push: (records) => (isOnline ? cloud : offlineCloud).push(records),
     },
     openStorage: createMemoryStorageOpener(),
     getCurrentTime,

@@ -40,7 +40,3 @@ export function switchAccount(store: AppStore, accountId: string): void {
     openCurrentLibrary(store);
   }
 }
-
-export function getLibraryAccountId(store: AppStore): string | null {
-  return store.get(libraryAccountIdAtom);
-}

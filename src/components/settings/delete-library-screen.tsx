@@ -11,13 +11,11 @@ import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { useContentLayout } from "@/hooks/use-content-layout";
 import { useLibraryWrite } from "@/hooks/use-library-write";
-import { formatCount } from "@/lib/format-text";
 import { showToast } from "@/lib/toasts";
+import { libraryAccountIdAtom } from "@/store/accounts";
 import { deleteAllLibraryData } from "@/store/library-actions";
-import { libraryItemsAtom } from "@/store/library-atoms";
 
 import { ExportRow } from "./export-row";
-import { useIsLibraryInCloud } from "./use-is-library-in-cloud";
 
 const CONFIRMATION_WORD = "DELETE";
 
@@ -28,8 +26,7 @@ export function DeleteLibraryScreen(): ReactNode {
   const navigation = useNavigation();
   const writeLibrary = useLibraryWrite();
   const { sideInset } = useContentLayout();
-  const isLibraryInCloud = useIsLibraryInCloud();
-  const titleCount = useAtomValue(libraryItemsAtom).size;
+  const isLibraryInCloud = useAtomValue(libraryAccountIdAtom) !== null;
   const [confirmationText, setConfirmationText] = useState("");
   const isConfirmed = confirmationText.trim().toUpperCase() === CONFIRMATION_WORD;
 
@@ -61,15 +58,15 @@ export function DeleteLibraryScreen(): ReactNode {
           </Text>
           <Text color="secondary" className="max-w-96 text-center">
             {isLibraryInCloud
-              ? "Your library will be deleted from iCloud and from every device that syncs with it."
+              ? "Your library will be deleted from iCloud and from every device on your account."
               : "Your library will be deleted from this device."}
           </Text>
           <Text variant="metadata" color="muted" className="max-w-96 text-center">
-            That’s {formatCount(titleCount, "title")}, your ratings, your episode progress and your
-            Not interested list. Your settings are kept.
+            That includes every title, rating and watched episode, and your Not interested list.
+            Your settings are kept.
           </Text>
         </View>
-        <RowGroup footer="Import can restore your library from that file.">
+        <RowGroup footer="You can restore it later with Import.">
           <ExportRow label="Export a copy first" />
         </RowGroup>
         <View className="gap-3 px-4 pt-6">

@@ -3,6 +3,8 @@ import type { ReactNode, Ref } from "react";
 
 import { useContentLayout } from "@/hooks/use-content-layout";
 
+import { ListCell } from "./list-cell";
+
 interface ScreenListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
 }
@@ -15,6 +17,7 @@ export function ScreenList<Item>(props: ScreenListProps<Item>): ReactNode {
   const { sideInset } = useContentLayout();
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       contentInsetAdjustmentBehavior="automatic"
       contentContainerStyle={{ paddingHorizontal: sideInset, paddingBottom: 32 }}
       keyboardDismissMode="on-drag"

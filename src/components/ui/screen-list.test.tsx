@@ -1,0 +1,18 @@
+import { render, screen } from "@testing-library/react-native";
+import { Text, View } from "react-native";
+
+import { ScreenList } from "./screen-list";
+
+function createList(names) {
+  return <ScreenList data={names} renderItem={({ item }) => <Text>{item}</Text>} />;
+}
+
+test("a late layout event of a removed row is ignored", () => {
+  jest.useFakeTimers();
+  render(createList(["first", "second"]));
+  const { onLayout } = screen
+    .UNSAFE_getAllByType(View)
+    .find(({ props }) => props.index === 1).props;
+  screen.rerender(createList(["first"]));
+  expect(() => onLayout({ nativeEvent: { layout: { width: 393, height: 60 } } })).not.toThrow();
+});

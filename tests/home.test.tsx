@@ -11,6 +11,7 @@ import {
   getMenuActionTitles,
   pressButton,
   selectTab,
+  setAppState,
   typeInSearchBar,
 } from "./support/interactions";
 import { createTitle } from "./support/recommendation-fixtures";
@@ -88,6 +89,15 @@ describe("carousel", () => {
     await renderApp({ library: LIBRARY });
     await pressButton("Add Interstellar to Watchlist");
     await pullToRefresh();
+    expect(screen.queryByLabelText(FIRST_FOR_YOU_SLIDE)).toBeNull();
+  });
+
+  test("a return to the foreground replaces an added slide", async () => {
+    await renderApp({ library: LIBRARY });
+    await pressButton("Add Interstellar to Watchlist");
+    await setAppState("background");
+    await setAppState("active");
+    await advanceTime(SECOND_MS);
     expect(screen.queryByLabelText(FIRST_FOR_YOU_SLIDE)).toBeNull();
   });
 

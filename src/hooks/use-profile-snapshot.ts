@@ -1,3 +1,4 @@
+import { focusManager } from "@tanstack/react-query";
 import { debounce } from "es-toolkit";
 import { useFocusEffect } from "expo-router";
 import { useStore } from "jotai";
@@ -6,11 +7,12 @@ import { useCallback } from "react";
 import { libraryItemsAtom } from "@/store/library-atoms";
 import { updateProfileSnapshot } from "@/store/recommendation-atoms";
 
-const BULK_CHANGE_DELAY_MS = 500;
+const UPDATE_DELAY_MS = 500;
 
 /**
  * Updates the snapshot just after the screen gains focus. While it has focus, the snapshot follows
- * a sync or an import, but not a single addition: that card must stay and show its checkmark.
+ * a bulk change, such as a sync, and a return to the foreground. It does not follow a single
+ * addition, because that card must stay and show its checkmark.
  */
 export function useProfileSnapshot(): void {
   const store = useStore();
@@ -19,10 +21,11 @@ export function useProfileSnapshot(): void {
     useCallback(() => {
       const updateSnapshot = (): void => updateProfileSnapshot(store);
       const timeoutId = setTimeout(updateSnapshot);
-      const scheduleUpdate = debounce(updateSnapshot, BULK_CHANGE_DELAY_MS);
+      const scheduleUpdate = debounce(updateSnapshot, UPDATE_DELAY_MS);
+      const unsubscribeFromAppState = focusManager.subscribe(scheduleUpdate);
 
       let previousCount = store.get(libraryItemsAtom).size;
-      const unsubscribe = store.sub(libraryItemsAtom, () => {
+      const unsubscribeFromLibrary = store.sub(libraryItemsAtom, () => {
         const itemCount = store.get(libraryItemsAtom).size;
         if (Math.abs(itemCount - previousCount) > 1) scheduleUpdate();
         previousCount = itemCount;
@@ -31,7 +34,8 @@ export function useProfileSnapshot(): void {
       return () => {
         clearTimeout(timeoutId);
         scheduleUpdate.cancel();
-        unsubscribe();
+        unsubscribeFromAppState();
+        unsubscribeFromLibrary();
       };
     }, [store]),
   );

@@ -54,7 +54,7 @@ export function Hero({ feed, scrollY }: HeroProps): ReactNode {
       return <HeroCarousel key={label} slides={items} height={height} scrollY={scrollY} />;
     if (isLoading) return <HeroSkeleton height={height} />;
     return (
-      <View className="flex-1 justify-end" style={{ paddingTop: insets.top }}>
+      <View className="grow justify-end" style={{ paddingTop: insets.top }}>
         <CatalogFailureState
           title="Couldn’t load these picks"
           error={error}

@@ -21,7 +21,7 @@ function StatusBarBackground({ scrollY }: { scrollY: SharedValue<number> }): Rea
     opacity: interpolate(scrollY.get(), [0, STATUS_BAR_FADE_DISTANCE], [0, 1], "clamp"),
   }));
   return (
-    <View className="pointer-events-none absolute inset-x-0 top-0">
+    <View className="pointer-events-none absolute inset-x-0 top-0 z-10">
       <Animated.View style={fadeStyle}>
         <View className="bg-background/90" style={{ height: insets.top }} />
       </Animated.View>

@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ScreenScrollView } from "@/components/ui/screen-scroll-view";
 import { Section } from "@/components/ui/section";
+import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { selectForYouPage } from "@/core/recommendations/for-you-page";
 import {
   listGenres,
@@ -56,6 +57,9 @@ function ForYouContent(): ReactNode {
     if (topPicks.length === 0) {
       return (
         <Section icon="thumb_up" title="Top picks">
+          <Skeleton className="mx-4 mb-1.5">
+            <SkeletonBlock className="h-68 rounded-2xl" />
+          </Skeleton>
           <TitleRowsSkeleton />
         </Section>
       );

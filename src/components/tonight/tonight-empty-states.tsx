@@ -10,7 +10,10 @@ const SUGGESTIONS: Record<keyof TonightFilter | "all", { message: string; label:
     message: "There are picks if you have more time.",
     label: "Allow any length",
   },
-  services: { message: "There are picks outside your services.", label: "Turn off My services" },
+  services: {
+    message: "None of the picks is known to be on your services.",
+    label: "Turn off My services",
+  },
   mediaType: { message: "There are picks of the other type.", label: "Show movies and episodes" },
   genreId: { message: "There are picks in other genres.", label: "Allow any genre" },
   all: { message: "More than one filter is in the way.", label: "Clear filters" },
@@ -42,7 +45,7 @@ export function NoCandidatesState({ hasHiddenPicks }: { hasHiddenPicks: boolean 
       title={hasHiddenPicks ? "That’s all for tonight" : "Nothing lined up"}
       message={
         hasHiddenPicks
-          ? "The picks you skipped will be back in a day."
+          ? "Skipped picks return in a day."
           : "Add titles to your Watchlist or start a show, and picks will appear here."
       }
     >

@@ -43,7 +43,7 @@ export function usePick({ pick, now }: PickProps): PickPresentation {
     playSelectionHaptic();
     hidePick(store, item.key);
     store.set(actionToastAtom, {
-      message: `${item.title} hidden for a day`,
+      message: `Hidden for a day: ${item.title}`,
       action: { label: "Undo", onPress: () => unhidePick(store, item.key) },
     });
   }

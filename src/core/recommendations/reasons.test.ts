@@ -14,6 +14,13 @@ describe("formatReason", () => {
     );
   });
 
+  it("shortens a long title between words", () => {
+    const title = "The Assassination of Jesse James by the Coward Robert Ford";
+    expect(formatReason(createItem(1, { title, userRating: 8 }))).toBe(
+      "Because you rated The Assassination of Jesse James by the… 8",
+    );
+  });
+
   it("does not cite a mediocre rating", () => {
     expect(formatReason(createItem(1, { title: "Arrival", userRating: 6 }))).toBe(
       "Because you watched Arrival",

@@ -2,7 +2,7 @@ import { screen } from "expo-router/testing-library";
 
 import { DAY_MS } from "@/core/dates/durations";
 
-import { pressButton, setAppState } from "./support/interactions";
+import { pressButton, selectTab, setAppState } from "./support/interactions";
 import { renderApp } from "./support/render-app";
 
 const SEVERANCE = { name: "Severance", markCount: 12, daysAgo: 1 };
@@ -32,6 +32,15 @@ test("one tap marks the next episode, offline too", async () => {
   await renderApp({ library: [SEVERANCE], isOnline: false });
   await pressButton("Mark Severance season 2 episode 4 watched");
   expect(getCheckButtonLabels()).toEqual(["Mark Severance season 2 episode 5 watched"]);
+});
+
+test("a checked card moves to the front only after the user has left Home", async () => {
+  await renderApp({ library: [SEVERANCE, { name: "Shōgun", markCount: 6, daysAgo: 5 }] });
+  await pressButton("Mark Shōgun season 1 episode 7 watched");
+  expect(getCheckButtonLabels()[1]).toBe("Mark Shōgun season 1 episode 8 watched");
+  await selectTab("Library");
+  await selectTab("Home");
+  expect(getCheckButtonLabels()[0]).toBe("Mark Shōgun season 1 episode 8 watched");
 });
 
 test("Undo restores the card of a show whose last episode was marked", async () => {

@@ -2,7 +2,6 @@ import { sortBy, uniqBy } from "es-toolkit";
 import { z } from "zod";
 
 import type { Offers } from "@/core/offers/offers";
-import type { TitleRef } from "@/core/titles/title";
 import type { ShowFacts, TitleFacts } from "@/core/titles/title-facts";
 
 import type { CatalogClient } from "./catalog-client";
@@ -111,16 +110,4 @@ export async function fetchShowFacts(
       episodes: seasonEpisodesSchema.parse(body[getSeasonResource(season)]),
     })),
   };
-}
-
-/** Loads a title without its credits or episodes. */
-export function fetchTitleFacts(
-  client: CatalogClient,
-  { mediaType, tmdbId }: TitleRef,
-  region: string,
-  options?: RequestOptions,
-): Promise<TitleFacts> {
-  return mediaType === "movie"
-    ? fetchMovieFacts(client, tmdbId, region, options)
-    : fetchShowFacts(client, { tmdbId, region, seasonNumbers: [] }, options);
 }

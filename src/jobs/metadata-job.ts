@@ -9,7 +9,7 @@ import type { AppStore } from "@/store/app-store";
 import { environmentAtom, todayAtom } from "@/store/environment";
 import { libraryItemsAtom, settingsAtom } from "@/store/library-atoms";
 import { pruneTitleMetadata, saveTitleMetadata } from "@/store/save-title-metadata";
-import { showProgressAtom } from "@/store/show-progress-atoms";
+import { showProgressByIdAtom } from "@/store/show-progress-atoms";
 import { titleMetadataLookupAtom } from "@/store/title-metadata-atoms";
 
 import { fetchItemMetadata } from "./fetch-title-metadata";
@@ -24,10 +24,11 @@ const RESCAN_INTERVAL_MS = 15 * MINUTE_MS;
 
 function getDueItems(store: AppStore): LibraryItem[] {
   const getMetadata = store.get(titleMetadataLookupAtom);
+  const progressById = store.get(showProgressByIdAtom);
   const candidates = [...store.get(libraryItemsAtom).values()].map((item) => ({
     item,
     metadata: getMetadata(item.key),
-    progress: item.mediaType === "tv" ? store.get(showProgressAtom(item.tmdbId)) : null,
+    progress: item.mediaType === "tv" ? (progressById.get(item.tmdbId) ?? null) : null,
   }));
   const now = store.get(environmentAtom).getCurrentTime();
   return getItemsToRefresh(candidates, store.get(settingsAtom).region, now);

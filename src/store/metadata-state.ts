@@ -12,4 +12,5 @@ export const metadataTableAtom = atom((get) => {
 });
 
 export const metadataWriteCountAtom = atom(0);
+export const allEpisodeListsWriteCountAtom = atom(0);
 export const episodeListWriteCountAtom = atomFamily((_tmdbId: number) => atom(0));

@@ -7,6 +7,7 @@ import type { TitleMetadata } from "@/core/titles/title-metadata";
 import type { AppStore } from "./app-store";
 import { libraryItemsAtom, libraryStorageAtom } from "./library-atoms";
 import {
+  allEpisodeListsWriteCountAtom,
   episodeListWriteCountAtom,
   metadataTableAtom,
   metadataWriteCountAtom,
@@ -29,6 +30,7 @@ const saveUpdatesAtom = atom(null, (get, set, updates: readonly MetadataUpdate[]
       removeDerivedShowValues(get(libraryStorageAtom), title.tmdbId);
       table.writeEpisodeList(titleKey, episodeList);
       set(episodeListWriteCountAtom(title.tmdbId), (count) => count + 1);
+      set(allEpisodeListsWriteCountAtom, (count) => count + 1);
     }
     table.setMetadata(titleKey, metadata);
   }

@@ -85,6 +85,10 @@ describe("inProgressShowsAtom", () => {
   beforeEach(() => {
     device = createShowDevice(DARK, createAiredSeason(1, 2));
     markEpisode(device.store, DARK, createEpisode(1, 1));
+    // After the restart, the list starts from stored progress, as it does at launch.
+    device.store.get(inProgressShowsAtom);
+    device.restart();
+    device.store.sub(inProgressShowsAtom, () => {});
   });
 
   function getInProgressTitles(): string[] {
@@ -100,6 +104,18 @@ describe("inProgressShowsAtom", () => {
   it("omits a caught-up show", () => {
     markEpisode(device.store, DARK, createEpisode(1, 2));
     expect(getInProgressTitles()).toEqual([]);
+  });
+
+  it("omits a show whose only unmarked episode TMDB has removed", () => {
+    saveSeasons(device.store, DARK, createAiredSeason(1, 1));
+    expect(getInProgressTitles()).toEqual([]);
+  });
+
+  it("keeps the identity of a show's progress when another show changes", () => {
+    const [dark] = device.store.get(inProgressShowsAtom);
+    device.now += 1000;
+    markEpisode(device.store, SEVERANCE, createEpisode(1, 1));
+    expect(device.store.get(inProgressShowsAtom)[1]?.progress).toBe(dark?.progress);
   });
 
   it("omits a stopped show", () => {

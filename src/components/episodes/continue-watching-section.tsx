@@ -6,10 +6,11 @@ import { Section } from "@/components/ui/section";
 import { inProgressShowsAtom } from "@/store/show-progress-atoms";
 
 import { ContinueWatchingCard } from "./continue-watching-card";
+import { useStableShowOrder } from "./use-stable-show-order";
 
 /** Renders nothing unless a show has the status Watching. */
 export function ContinueWatchingSection(): ReactNode {
-  const shows = useAtomValue(inProgressShowsAtom);
+  const shows = useStableShowOrder(useAtomValue(inProgressShowsAtom));
   if (shows.length === 0) return null;
   return (
     <Section icon="play_circle" title="Continue watching">

@@ -76,7 +76,11 @@ export const EpisodeRow = memo(function EpisodeRow({
         onPress={() => (isMarked ? uncheckEpisode(episode) : checkEpisode(episode))}
         className="min-h-14 flex-row items-center gap-2.5 px-3.5 py-2 active:bg-separator"
       >
-        <Text variant="metadata" color="muted" className="min-w-5 text-center">
+        <Text
+          variant="metadata"
+          color="muted"
+          className={clsx("text-center", episode.episode < 100 ? "min-w-5" : "min-w-8.5")}
+        >
           {episode.episode}
         </Text>
         <View className="flex-1">

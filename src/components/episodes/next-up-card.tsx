@@ -20,8 +20,6 @@ import { getProgressHeadline } from "./progress-headline";
 import { ShowStatusBadge } from "./show-status-badge";
 import { useEpisodeActions } from "./use-episode-actions";
 
-export const NEXT_UP_ASPECT_RATIO = 2.25;
-
 interface NextUpCardProps {
   show: TitleSnapshot;
 }
@@ -35,7 +33,7 @@ export function NextUpCard({ show }: NextUpCardProps): ReactNode {
 
   return (
     <Card className="mx-4 mt-2 rounded-2xl">
-      <View className="justify-end" style={{ aspectRatio: NEXT_UP_ASPECT_RATIO }}>
+      <View className="min-h-40 justify-end sm:min-h-72">
         <EpisodeArtwork tmdbId={show.tmdbId} episode={nextEpisode} width={contentWidth} />
         <View accessible className="px-3.5 pt-14">
           <Fade edge="bottom" color="card" className="top-0 h-auto" />

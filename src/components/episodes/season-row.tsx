@@ -1,6 +1,7 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
+import { useDebouncedCallback } from "use-debounce";
 
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
@@ -15,6 +16,8 @@ import { joinLabel } from "@/lib/format-text";
 
 import { useEpisodeActions } from "./use-episode-actions";
 
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
 interface SeasonActionProps {
   show: TitleSnapshot;
   season: SeasonChecklist;
@@ -23,10 +26,16 @@ interface SeasonActionProps {
 function SeasonAction({ show, season }: SeasonActionProps): ReactNode {
   const { markSeason, unmarkSeason } = useEpisodeActions(show);
   const isWatched = season.watchedCount === season.airedCount;
+  // The second tap of a double tap would unmark the whole season, earlier marks included.
+  const toggleWatched = useDebouncedCallback(
+    () => (isWatched ? unmarkSeason(season) : markSeason(season)),
+    DOUBLE_TAP_INTERVAL_MS,
+    { leading: true, trailing: false },
+  );
   return (
     <Pressable
       role="button"
-      onPress={() => (isWatched ? unmarkSeason(season) : markSeason(season))}
+      onPress={toggleWatched}
       className="min-h-11 flex-row items-center gap-2 self-start px-3.5 active:opacity-60"
     >
       <Icon name={isWatched ? "remove_done" : "done_all"} size={18} color="accent" />

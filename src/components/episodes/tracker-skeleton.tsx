@@ -6,16 +6,11 @@ import { Card } from "@/components/ui/card";
 import { Separator } from "@/components/ui/separator";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 
-import { NEXT_UP_ASPECT_RATIO } from "./next-up-card";
-
 export function TrackerSkeleton(): ReactNode {
   return (
     <Skeleton className="gap-3 px-4 pt-2">
       <Card className="rounded-2xl">
-        <View
-          className="justify-end gap-2.5 px-3.5 pb-1"
-          style={{ aspectRatio: NEXT_UP_ASPECT_RATIO }}
-        >
+        <View className="h-40 justify-end gap-2.5 px-3.5 pb-1 sm:h-72">
           <SkeletonBlock className="h-2.5 w-24" />
           <SkeletonBlock className="h-6 w-1/2" />
         </View>

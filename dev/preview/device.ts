@@ -8,6 +8,10 @@ export function getDeviceId(): string {
   return window.name || STANDALONE_DEVICE_ID;
 }
 
+export function getAirplaneModeKey(deviceId: string): string {
+  return `airplane-mode:${deviceId}`;
+}
+
 export function getStandInUrl(): string {
   const namespace = localStorage.getItem(NAMESPACE_STORAGE_KEY) ?? DEFAULT_NAMESPACE;
   return `${location.origin}${STAND_IN_PATH}/${namespace}`;

@@ -2,11 +2,11 @@ import { atom, getDefaultStore } from "jotai";
 import { atomFamily } from "jotai-family";
 import { atomWithStorage } from "jotai/utils";
 
-import { getDeviceId } from "./device";
+import { getAirplaneModeKey, getDeviceId } from "./device";
 
 /** Stored in localStorage, through which the dev page and its frames share it. */
 export const airplaneModeAtom = atomFamily((deviceId: string) =>
-  atomWithStorage(`airplane-mode:${deviceId}`, false, undefined, { getOnInit: true }),
+  atomWithStorage(getAirplaneModeKey(deviceId), false, undefined, { getOnInit: true }),
 );
 
 const isBrowserOnlineAtom = atom(true);

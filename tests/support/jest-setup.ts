@@ -1,5 +1,12 @@
 // Replaces the native modules that have no implementation under Jest.
 
+import "react-native-gesture-handler/jestSetup";
+
+jest.mock("expo-router/build/link/preview/native", () => ({
+  ...jest.requireActual("expo-router/build/link/preview/native"),
+  NativeLinkPreview: ({ children }: { children: unknown }) => children,
+}));
+
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );

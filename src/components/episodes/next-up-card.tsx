@@ -40,7 +40,7 @@ export function NextUpCard({ show }: NextUpCardProps): ReactNode {
           <Text variant="label" color="accent">
             {headline.label}
           </Text>
-          <Text variant="title" numberOfLines={1}>
+          <Text variant="title" numberOfLines={2}>
             {headline.title}
           </Text>
         </View>

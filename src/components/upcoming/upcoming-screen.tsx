@@ -68,7 +68,7 @@ export function UpcomingScreen(): ReactNode {
           <EmptyState
             icon="calendar_month"
             title="Nothing coming up"
-            message="New episodes of your shows and releases on your Watchlist will appear here."
+            message="New episodes and Watchlist releases will appear here."
           >
             <Button
               label="Search for a title"

@@ -1,0 +1,14 @@
+import { expect } from "@playwright/test";
+
+import { addFromSearch, getLibraryRow, selectTab } from "./app-actions";
+import { test } from "./fixtures";
+
+test("a title added from Search is in the Library after a reload", async ({ page }) => {
+  await page.goto("/");
+  await addFromSearch(page, "Arrival", "Watchlist");
+
+  await page.reload();
+  await selectTab(page, "Library");
+
+  await expect(getLibraryRow(page, "Arrival")).toBeVisible();
+});

@@ -28,7 +28,7 @@ function getHeadings(): string[] {
 }
 
 async function pullToRefresh(): Promise<void> {
-  act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
   await advanceTime();
 }
 

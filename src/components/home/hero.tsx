@@ -8,6 +8,7 @@ import { CatalogFailureState } from "@/components/catalog/catalog-failure";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { useContentLayout } from "@/hooks/use-content-layout";
 import type { HomeFeed } from "@/hooks/use-home-feed";
 import { useIsOnline } from "@/hooks/use-is-online";
 
@@ -39,6 +40,7 @@ export function Hero({ feed, scrollY }: HeroProps): ReactNode {
   const [selectedLabel, setSelectedLabel] = useState<string | null>(null);
   const isOnline = useIsOnline();
   const insets = useSafeAreaInsets();
+  const { sideInset } = useContentLayout();
   const windowHeight = useWindowDimensions().height;
   const height = clamp(Math.round(windowHeight * WINDOW_HEIGHT_FRACTION), MIN_HEIGHT, MAX_HEIGHT);
 
@@ -68,7 +70,7 @@ export function Hero({ feed, scrollY }: HeroProps): ReactNode {
   return (
     <View style={{ minHeight: height }}>
       {renderSection(section)}
-      <View className="absolute inset-x-0" style={{ top: insets.top }}>
+      <View className="absolute right-0" style={{ top: insets.top, left: sideInset }}>
         <ChipRow>
           {sections.map(({ label }) => (
             <Chip

@@ -8,7 +8,7 @@ import type { RecommendationCache } from "./recommendation";
 import type { TasteProfile } from "./taste-profile";
 import { rankTopPicks } from "./top-picks";
 
-export const DAILY_REQUEST_LIMIT = 60;
+const DAILY_REQUEST_LIMIT = 60;
 
 const SEED_LISTS_PER_BATCH = 12;
 const CANDIDATE_LISTS_PER_BATCH = 12;

@@ -34,25 +34,25 @@ body > div[style*="safe-area-inset-top"] {
 }
 
 /* react-native-web draws a Material switch, as a track, a thumb and a hidden input. */
-div:has(> input[role="switch"]) {
+div:has(> [role="switch"]) {
   width: 51px !important;
   height: 31px !important;
+}
 
-  & > div:nth-child(1) {
-    height: 100% !important;
-    border-radius: 16px !important;
-  }
+div:has(+ div + [role="switch"]) {
+  height: 100% !important;
+  border-radius: 16px !important;
+}
 
-  & > div:nth-child(2) {
-    width: 27px !important;
-    height: 27px !important;
-    margin-left: 2px !important;
-    background-color: white !important;
-  }
+div:has(+ [role="switch"]) {
+  width: 27px !important;
+  height: 27px !important;
+  margin-left: 2px !important;
+  background-color: white !important;
+}
 
-  &:has(:checked) > div:nth-child(2) {
-    margin-left: -29px !important;
-  }
+div:has(+ [role="switch"]:checked) {
+  margin-left: -29px !important;
 }
 
 .toast {

@@ -129,23 +129,27 @@
 
 /*
  * As on iOS, the large title takes its height from the top inset of the screen's scroll view and
- * collapses with it. Without a scroll view or scroll-driven animations, it stays in the flow.
+ * collapses with it. Without scroll-driven animations, it stays in the flow.
  * "1rnoaur" is react-native-web's class name hash for `overflow-y: auto`.
  */
 @supports (timeline-scope: --screen) {
-  div:has(> div > [data-large-title="true"]):has([class*="1rnoaur"]) {
+  /* The screen. Descendant selectors on `:has` would restyle every row while a list scrolls. */
+  div:has(> div > [data-large-title="true"]) {
+    --top-inset: var(--large-title-height);
     timeline-scope: --screen;
+  }
 
-    & [class*="1rnoaur"] {
-      scroll-timeline: --screen;
-    }
+  [class*="1rnoaur"] {
+    scroll-timeline: --screen;
 
-    & [class*="1rnoaur"]::before {
+    &::before {
       content: "";
       flex: none;
-      height: var(--large-title-height);
+      height: var(--top-inset, 0);
     }
+  }
 
+  .header[data-large-title="true"] {
     & .header-title,
     & .header-large-title,
     & .search-bar {

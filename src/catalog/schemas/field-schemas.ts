@@ -7,8 +7,10 @@ export const optionalMinutesSchema = z.number().positive().nullable().catch(null
 
 /** Returns an array schema that drops the rows that `rowSchema` rejects. */
 export function createListSchema<Row>(rowSchema: z.ZodType<Row>): z.ZodType<Row[]> {
+  // Compiled for lists of hundreds of credits, and on first use so that launch is not delayed.
+  const compiledRowSchema = z.lazy(() => z.compile(rowSchema));
   return z
-    .array(rowSchema.nullable().catch(null))
+    .array(compiledRowSchema.nullable().catch(null))
     .transform((rows) => rows.filter((row) => row !== null));
 }
 

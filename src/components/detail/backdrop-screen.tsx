@@ -12,7 +12,7 @@ import { FadingHeader } from "./fading-header";
 const BACKDROP_HEIGHT_RATIO = 0.58;
 
 /** The height of the navigation bar plus that of a typical `heading`. */
-const HEADING_CLEARANCE = 130;
+const HEADING_CLEARANCE = 120;
 
 interface BackdropScreenProps {
   /** Fades into the navigation header on scroll. */

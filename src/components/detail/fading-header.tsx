@@ -5,7 +5,7 @@ import Animated, { interpolate, type SharedValue, useAnimatedStyle } from "react
 
 import { Text } from "@/components/ui/text";
 
-const FADE_DISTANCE = 70;
+const FADE_DISTANCE = 50;
 
 /** The width of the back button and the menu button, with their margins. */
 const HEADER_BUTTONS_WIDTH = 152;
@@ -42,8 +42,8 @@ interface FadingHeaderProps extends FadeTiming {
   title: string;
 }
 
-/** Makes the navigation header transparent. Its title and background fade in on scroll. */
-export function FadingHeader({ title, ...timing }: FadingHeaderProps): ReactNode {
+/** Makes the navigation header transparent. On scroll, its background fades in, then its title. */
+export function FadingHeader({ title, scrollOffset, opaqueOffset }: FadingHeaderProps): ReactNode {
   const { width } = useWindowDimensions();
   return (
     <Stack.Screen
@@ -52,12 +52,20 @@ export function FadingHeader({ title, ...timing }: FadingHeaderProps): ReactNode
         headerTransparent: true,
         scrollEdgeEffects: { top: "hidden" },
         headerBackground: () => (
-          <ScrollFade {...timing} style={StyleSheet.absoluteFill}>
+          <ScrollFade
+            scrollOffset={scrollOffset}
+            opaqueOffset={opaqueOffset - FADE_DISTANCE}
+            style={StyleSheet.absoluteFill}
+          >
             <View className="flex-1 border-b border-border bg-background" />
           </ScrollFade>
         ),
         headerTitle: () => (
-          <ScrollFade {...timing} style={{ maxWidth: width - HEADER_BUTTONS_WIDTH }}>
+          <ScrollFade
+            scrollOffset={scrollOffset}
+            opaqueOffset={opaqueOffset}
+            style={{ maxWidth: width - HEADER_BUTTONS_WIDTH }}
+          >
             <Text variant="section" numberOfLines={1} allowFontScaling={false}>
               {title}
             </Text>

@@ -21,7 +21,7 @@ export function CollectionBanner({ collection }: { collection: CollectionSummary
     >
       <Card className="min-h-36 justify-end rounded-2xl">
         <CatalogImage kind="backdrop" path={collection.backdropPath} width={contentWidth} />
-        <Fade edge="bottom" color="card" className="top-4 h-auto" />
+        <Fade edge="bottom" color="card" className="h-full" />
         <View className="flex-row items-center gap-3 px-4 py-3">
           <View className="flex-1">
             <Text variant="label" color="accent">

@@ -19,7 +19,7 @@ function PersonCard({ person }: { person: CreditedPerson }): ReactNode {
       aria-label={joinLabel(person.name, ...person.roles)}
       onPress={() => router.navigate(`/person/${person.personId}`)}
     >
-      <View className="-mx-1.5 w-26 items-center">
+      <View className="-mx-0.75 w-26 items-center">
         <Portrait person={person} size={76} />
         <Text variant="metadata" className="mt-2 w-full text-center font-medium" numberOfLines={2}>
           {person.name}

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import { Fragment, type ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 
 import { ProviderLogo } from "@/components/catalog/provider-logo";
 import { Card } from "@/components/ui/card";
@@ -32,16 +32,11 @@ interface OfferRowProps {
 function OfferRow({ group, ownProviderIds, link }: OfferRowProps): ReactNode {
   const label = GROUP_LABELS[group.type];
   return (
-    <View className="flex-row items-center pl-4">
-      <Text variant="label" color="muted" className="min-w-18 pr-2">
+    <View className="flex-row py-2.5 pr-2 pl-4">
+      <Text variant="label" color="muted" className="min-w-18 pt-3.5 pr-2">
         {label}
       </Text>
-      <ScrollView
-        horizontal
-        alwaysBounceHorizontal={false}
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="gap-2.5 py-2.5 pr-4"
-      >
+      <View className="flex-1 flex-row flex-wrap gap-2.5">
         {group.providers.map((provider) => {
           const isOwn = ownProviderIds.includes(provider.id);
           return (
@@ -63,7 +58,7 @@ function OfferRow({ group, ownProviderIds, link }: OfferRowProps): ReactNode {
             </ScalePressable>
           );
         })}
-      </ScrollView>
+      </View>
     </View>
   );
 }

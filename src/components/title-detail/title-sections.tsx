@@ -14,11 +14,9 @@ import { TrailersSection } from "./trailers-section";
 export function TitleSections({ detail }: { detail: TitleDetail }): ReactNode {
   return (
     <>
-      {detail.overview !== null && (
-        <View className="px-4 pt-2">
-          <ExpandableText text={detail.overview} />
-        </View>
-      )}
+      <View className="px-4 pt-2">
+        <ExpandableText text={detail.overview ?? "This title has no overview yet."} />
+      </View>
       <OffersSection detail={detail} />
       <TrailersSection detail={detail} />
       <CreditsSection detail={detail} />

@@ -1,6 +1,5 @@
-import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { View, type ViewStyle } from "react-native";
 
 import { CatalogImage } from "@/components/catalog/catalog-image";
 import { Card } from "@/components/ui/card";
@@ -16,10 +15,10 @@ import { openInAppBrowser } from "@/lib/external-links";
 const CARD_WIDTH = 220;
 
 // A video's own thumbnail would contact its host, so each card shows a crop of the title's art.
-const CROP_CLASS_NAMES = [
-  "inset-0",
-  "-inset-y-1/4 left-0 -right-1/2",
-  "-inset-y-1/4 right-0 -left-1/2",
+const CROP_STYLES: ViewStyle[] = [
+  {},
+  { transform: [{ scale: 1.5 }], transformOrigin: "left" },
+  { transform: [{ scale: 1.5 }], transformOrigin: "right" },
 ];
 
 interface TrailerCardProps {
@@ -29,7 +28,7 @@ interface TrailerCardProps {
 
 function TrailerCard({ trailer, detail }: TrailerCardProps): ReactNode {
   const { backdropPath, posterPath, trailers } = detail;
-  const cropClassName = CROP_CLASS_NAMES[trailers.indexOf(trailer) % CROP_CLASS_NAMES.length];
+  const cropStyle = CROP_STYLES[trailers.indexOf(trailer) % CROP_STYLES.length];
   return (
     <ScalePressable
       role="link"
@@ -38,7 +37,7 @@ function TrailerCard({ trailer, detail }: TrailerCardProps): ReactNode {
       style={{ width: CARD_WIDTH }}
     >
       <Card className="h-31 items-center justify-center">
-        <View className={clsx("absolute", cropClassName)}>
+        <View className="absolute inset-0" style={cropStyle}>
           <CatalogImage
             kind={backdropPath === null ? "poster" : "backdrop"}
             path={backdropPath ?? posterPath}

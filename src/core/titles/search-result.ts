@@ -6,7 +6,7 @@ export interface TitleSearchResult extends TitleSummary {
   originalTitle: string | null;
 }
 
-export interface PersonSearchResult extends PersonSummary {
+interface PersonSearchResult extends PersonSummary {
   mediaType: "person";
   knownForDepartment: string | null;
   knownForTitles: string[];

@@ -6,7 +6,8 @@ import { getRecordKey } from "@/core/records/record-id";
 import type { StoredRecord } from "@/core/records/stored-record";
 
 import type { AppStore } from "./app-store";
-import { publishRecordsAtom, recordTableAtom } from "./library-state";
+import { publishRecords } from "./deferred-items";
+import { recordTableAtom } from "./library-state";
 import type { RecordGroup } from "./record-group";
 import { getGroupKey, getMarkGroupShowId, removeDerivedShowValues } from "./storage-keys";
 
@@ -59,7 +60,7 @@ export function updateRecords<Input extends { record: SyncRecord }>(
     }
   } finally {
     if (changedRefsByGroup.length > 0) {
-      store.set(publishRecordsAtom, changedRefsByGroup.flat());
+      publishRecords(store, changedRefsByGroup.flat());
       store.set(recordRevisionAtom, (revision) => revision + 1);
     }
   }

@@ -26,7 +26,7 @@ export function ListsSwitch({ isOn, onChange }: ListsSwitchProps): ReactNode {
         aria-label={LABEL}
         value={isOn}
         onValueChange={onChange}
-        className="self-center"
+        style={{ alignSelf: "center" }}
         trackColorOnClassName="accent-accent"
       />
     </Card>

@@ -37,15 +37,19 @@ export function TotalsCard({ plan }: { plan: ImportPlan }): ReactNode {
   const settingCount = plan.settingChanges.length;
   const otherChanges = joinMetadata(
     dismissalCount > 0 && `${formatNumber(dismissalCount)} marked Not interested`,
-    settingCount > 0 && `${formatCount(settingCount, "setting")} restored`,
+    settingCount > 0 && `Includes ${formatCount(settingCount, "setting")}`,
   );
   return (
     <Card className="mx-4 mt-5">
       <View className="flex-row flex-wrap gap-y-3 px-1 py-3.5">
-        <Total label="Watched" count={watchedCount} color="watched" />
-        <Total label="Watchlist" count={watchlistCount} color="watchlist" />
-        <Total label="Ratings" count={ratingCount} color="accent" />
-        <Total label="Episodes" count={episodeCount} color="foreground" />
+        <View className="grow flex-row">
+          <Total label="Watched" count={watchedCount} color="watched" />
+          <Total label="Watchlist" count={watchlistCount} color="watchlist" />
+        </View>
+        <View className="grow flex-row">
+          <Total label="Ratings" count={ratingCount} color="accent" />
+          <Total label="Episodes" count={episodeCount} color="foreground" />
+        </View>
       </View>
       {otherChanges !== "" && (
         <>

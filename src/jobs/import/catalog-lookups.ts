@@ -27,7 +27,7 @@ const MAX_SEARCH_PAGE_COUNT = 3;
 
 interface ExternalIdLookup {
   titles: TitleSnapshot[];
-  episode: { showId: number; episodeId: number } | null;
+  episode: { showId: number; episodeId: number | null } | null;
 }
 
 interface ShowLookup {

@@ -6,6 +6,7 @@ import type { ImportedLibrary } from "@/core/imports/imported-library";
 import { getItemChanges } from "@/core/imports/item-plan";
 import type { RecordChange } from "@/core/records/record";
 import type { AppStore } from "@/store/app-store";
+import { deferItemUpdates } from "@/store/deferred-items";
 import { writeRecords } from "@/store/write-records";
 
 import { getCurrentLibrary } from "./current-library";
@@ -30,11 +31,13 @@ export async function writeRecordsInBatches(
   const yieldControl = createYieldControl();
   const batches = chunk(changes, CHANGES_PER_WRITE);
   const inverseBatches: RecordChange[][] = [];
-  for (const batch of batches) {
-    inverseBatches.push(writeRecords(store, batch));
-    onProgress?.(inverseBatches.length, batches.length);
-    await yieldControl();
-  }
+  await deferItemUpdates(store, async () => {
+    for (const batch of batches) {
+      inverseBatches.push(writeRecords(store, batch));
+      onProgress?.(inverseBatches.length, batches.length);
+      await yieldControl();
+    }
+  });
   return inverseBatches.reverse().flat();
 }
 

@@ -8,7 +8,7 @@ import { isPlausibleYear } from "./numbers";
 
 export type DateOrder = "dayFirst" | "monthFirst";
 
-export type ParsedDate =
+type ParsedDate =
   /** `date` is the day as written. `time` is the instant if the text has a time, else `date`. */
   | { status: "valid"; date: CalendarDate; time: WatchTime }
   | { status: "unknown" | "ambiguous" | "invalid" };

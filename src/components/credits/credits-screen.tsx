@@ -64,7 +64,6 @@ export function CreditsScreen({ titleRef }: { titleRef: TitleRef }): ReactNode {
           </View>
         }
         ListEmptyComponent={detail ? <NoCredits query={query} /> : <CreditsSkeleton />}
-        automaticallyAdjustKeyboardInsets
       />
     </>
   );

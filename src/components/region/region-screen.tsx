@@ -92,7 +92,6 @@ export function RegionScreen(): ReactNode {
             />
           )
         }
-        automaticallyAdjustKeyboardInsets
       />
     </>
   );

@@ -1,18 +1,15 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { CatalogFailureNotice } from "@/components/catalog/catalog-failure";
 import { Button } from "@/components/ui/button";
 import { Spinner } from "@/components/ui/spinner";
-import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
 import type { SearchResults } from "@/hooks/use-search-results";
 
-/** The state of the next page, and enough space to scroll the last row above the keyboard. */
+/** The state of the next page. */
 export function SearchFooter({ search }: { search: SearchResults }): ReactNode {
-  const keyboardHeight = useKeyboardHeight();
   const hasResults = search.results.length > 0;
   return (
-    <View style={{ paddingBottom: keyboardHeight }}>
+    <>
       {search.paging === "automatic" && hasResults && <Spinner className="h-12" />}
       {search.paging === "manual" && (
         <Button
@@ -29,6 +26,6 @@ export function SearchFooter({ search }: { search: SearchResults }): ReactNode {
           onRetry={search.loadNextPage}
         />
       )}
-    </View>
+    </>
   );
 }

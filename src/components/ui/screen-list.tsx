@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import type { ReactNode, Ref } from "react";
 
-import { useContentLayout } from "@/hooks/use-content-layout";
+import { useScrollPadding } from "@/hooks/use-scroll-padding";
 
 import { ListCell } from "./list-cell";
 
@@ -14,12 +14,11 @@ interface ScreenListProps<Item> extends FlashListProps<Item> {
  * iOS collapses a large title only if this is the screen's first view.
  */
 export function ScreenList<Item>(props: ScreenListProps<Item>): ReactNode {
-  const { sideInset } = useContentLayout();
   return (
     <FlashList
       CellRendererComponent={ListCell}
       contentInsetAdjustmentBehavior="automatic"
-      contentContainerStyle={{ paddingHorizontal: sideInset, paddingBottom: 32 }}
+      contentContainerStyle={useScrollPadding()}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       // By default, FlashList keeps a row that is inserted at index 0 above the viewport.

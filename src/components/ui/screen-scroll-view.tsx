@@ -1,16 +1,14 @@
 import type { ReactNode } from "react";
 import { ScrollView, type ScrollViewProps } from "react-native";
 
-import { useContentLayout } from "@/hooks/use-content-layout";
+import { useScrollPadding } from "@/hooks/use-scroll-padding";
 
 /** The counterpart of `ScreenList` for content of a fixed length. */
 export function ScreenScrollView(props: ScrollViewProps): ReactNode {
-  const { sideInset } = useContentLayout();
   return (
     <ScrollView
-      automaticallyAdjustKeyboardInsets
       contentInsetAdjustmentBehavior="automatic"
-      contentContainerStyle={{ paddingHorizontal: sideInset, paddingBottom: 32 }}
+      contentContainerStyle={useScrollPadding()}
       keyboardShouldPersistTaps="handled"
       {...props}
     />

@@ -16,7 +16,8 @@ export default function RootLayout(): ReactNode {
   useBackgroundWork();
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider>
+      {/* Preloading can flash the keyboard at launch (react-native-keyboard-controller#1077). */}
+      <KeyboardProvider preload={false}>
         <StatusBar style="light" />
         <RootStack />
         <ActionToast />

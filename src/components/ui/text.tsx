@@ -6,7 +6,8 @@ import { mergeClassNames } from "@/lib/merge-class-names";
 
 // As in iOS's own text styles, large sizes grow less under Dynamic Type than small ones.
 const VARIANTS = {
-  hero: { className: "font-serif text-[40px] leading-[46px]", maxScale: 1.3 },
+  // Without the padding, iOS would clip the accent of a capital such as É on the first line.
+  hero: { className: "-mt-1 pt-1 font-serif text-[40px] leading-[46px]", maxScale: 1.3 },
   title: { className: "font-serif text-[26px] leading-[32px]", maxScale: 1.6 },
   section: { className: "font-serif text-[20px] leading-[28px]", maxScale: 2 },
   row: { className: "font-sans text-[16px] leading-[22px] font-medium", maxScale: 2 },
@@ -40,12 +41,15 @@ export function Text({
   variant = "body",
   color = "foreground",
   className,
+  style,
   ...props
 }: TextProps): ReactNode {
   return (
     <NativeText
       className={mergeClassNames(VARIANTS[variant].className, COLOR_CLASS_NAMES[color], className)}
       maxFontSizeMultiplier={VARIANTS[variant].maxScale}
+      // With a line height, iOS can shrink text that fits to 4 points (react-native#52642).
+      style={[props.adjustsFontSizeToFit && { lineHeight: undefined }, style]}
       {...props}
     />
   );

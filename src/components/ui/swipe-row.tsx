@@ -49,6 +49,14 @@ const isSwipedAtom = atomFamily((itemKey: string) =>
   atom((get) => get(swipedItemKeyAtom) === itemKey),
 );
 
+/**
+ * Reads the current key, because after a short flick the UI thread calls the `onSwipeableClose`
+ * of a render in which `isSwiped` was still false.
+ */
+const closeRowAtom = atom(null, (get, set, itemKey: string) => {
+  if (get(swipedItemKeyAtom) === itemKey) set(swipedItemKeyAtom, null);
+});
+
 interface SwipeRowProps {
   itemKey: string;
   accessibilityLabel: string;
@@ -68,6 +76,7 @@ export function SwipeRow({
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isSwiped = useAtomValue(isSwipedAtom(itemKey));
   const setSwipedItemKey = useSetAtom(swipedItemKeyAtom);
+  const closeRow = useSetAtom(closeRowAtom);
 
   // Closes the row when another one is swiped, or when FlashList recycles it for another item.
   useLayoutEffect(() => {
@@ -75,13 +84,9 @@ export function SwipeRow({
     const swipeable = swipeableRef.current;
     return () => {
       swipeable?.close();
-      setSwipedItemKey((swipedItemKey) => (swipedItemKey === itemKey ? null : swipedItemKey));
+      closeRow(itemKey);
     };
-  }, [isSwiped, itemKey, setSwipedItemKey]);
-
-  function closeRow(): void {
-    if (isSwiped) setSwipedItemKey(null);
-  }
+  }, [isSwiped, itemKey, closeRow]);
 
   function renderActions(): ReactNode {
     return (
@@ -92,7 +97,7 @@ export function SwipeRow({
               key={action.label}
               {...action}
               onPress={() => {
-                closeRow();
+                closeRow(itemKey);
                 action.onPress();
               }}
             />
@@ -108,7 +113,7 @@ export function SwipeRow({
       rightThreshold={ACTION_WIDTH / 2}
       renderRightActions={renderActions}
       onSwipeableOpenStartDrag={() => setSwipedItemKey(itemKey)}
-      onSwipeableClose={closeRow}
+      onSwipeableClose={() => closeRow(itemKey)}
     >
       <Pressable
         role="button"

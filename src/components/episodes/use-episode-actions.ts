@@ -58,9 +58,10 @@ export function useEpisodeActions(show: TitleSnapshot): EpisodeActions {
         `Also mark the ${formatCount(earlierEpisodes.length, "earlier episode")}?`,
         "You can choose Always or Never in Settings.",
         [
+          // Android makes the last button the confirming one. iOS moves Cancel to the end.
+          { text: "Cancel", style: "cancel" },
           { text: "Mark earlier episodes", isPreferred: true, onPress: markWithEarlierEpisodes },
           { text: "Only this episode", onPress: markSingleEpisode },
-          { text: "Cancel", style: "cancel" },
         ],
       );
     }

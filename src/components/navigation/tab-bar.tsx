@@ -1,4 +1,4 @@
-import { NativeTabs } from "expo-router/unstable-native-tabs";
+import { NativeTabs, type NativeTabsProps } from "expo-router/unstable-native-tabs";
 import type { ReactNode } from "react";
 
 import { useThemeColor } from "@/hooks/use-theme-color";
@@ -11,9 +11,21 @@ const TABS = [
   { routeName: "(settings)", label: "Settings", sf: "gearshape", md: "settings" },
 ] as const;
 
+/** Android would take these colours from the wallpaper. iOS keeps its own material. */
+function useAndroidColors(): NativeTabsProps | null {
+  const backgroundColor = useThemeColor("card");
+  const iconColor = useThemeColor("muted");
+  const indicatorColor = useThemeColor("overlay");
+  const rippleColor = useThemeColor("separator");
+  if (process.env.EXPO_OS !== "android") return null;
+  const labelStyle = { color: iconColor };
+  return { backgroundColor, iconColor, indicatorColor, labelStyle, rippleColor };
+}
+
 export function TabBar(): ReactNode {
   return (
     <NativeTabs
+      {...useAndroidColors()}
       tintColor={useThemeColor("accent")}
       labelVisibilityMode="labeled"
       disableTransparentOnScrollEdge

@@ -8,3 +8,9 @@ export interface KeyValueStorage {
 
 /** Opens the storage named `storageId`, and creates it if it is absent. */
 export type OpenStorage = (storageId: string) => KeyValueStorage;
+
+export function removeKeys(storage: KeyValueStorage, isRemoved: (key: string) => boolean): void {
+  for (const key of storage.getAllKeys()) {
+    if (isRemoved(key)) storage.remove(key);
+  }
+}

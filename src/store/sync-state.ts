@@ -16,8 +16,10 @@ const syncStateSchema = z.object({
   isFullPullRequired: z.boolean(),
   /** True from when the user deletes the app's iCloud data until they choose how to continue. */
   isZoneDeleted: z.boolean(),
-  /** True once a payload of a newer `schemaVersion` has arrived. */
+  /** True while a payload of a newer `schemaVersion` than `payloadSchemaVersion` is stored. */
   hasNewerPayloads: z.boolean(),
+  /** The highest `schemaVersion` that the app could read when it last skipped a payload. */
+  payloadSchemaVersion: z.int().default(1),
   /** The `modifiedAt` of the last `libraryReset` that was applied to every stored record. */
   appliedResetAt: z.number().nullable(),
 });
@@ -32,6 +34,7 @@ const INITIAL_SYNC_STATE: SyncState = {
   isFullPullRequired: false,
   isZoneDeleted: false,
   hasNewerPayloads: false,
+  payloadSchemaVersion: 1,
   appliedResetAt: null,
 };
 

@@ -4,18 +4,9 @@ import { getRecordId } from "@/core/records/record-id";
 import { decodePayload, encodePayload } from "@/core/records/record-payload";
 import type { StoredRecord } from "@/core/records/stored-record";
 import { backUpValue } from "@/store/stored-json";
-import { updateSyncState } from "@/store/sync-state";
 
 import type { CloudRecord } from "./cloud-store";
-
-function getNewerPayloadKey(recordId: string): string {
-  return `newerPayload/${recordId}`;
-}
-
-/** True if a newer version of the app wrote the cloud's record, which must not be overwritten. */
-export function hasNewerPayload(storage: KeyValueStorage, recordId: string): boolean {
-  return storage.getString(getNewerPayloadKey(recordId)) !== undefined;
-}
+import { saveNewerPayload } from "./newer-payloads";
 
 export function toCloudRecord({ record, changeTag }: StoredRecord): CloudRecord {
   return { id: getRecordId(record), payload: encodePayload(record), changeTag };
@@ -40,8 +31,7 @@ export function receiveCloudRecords(
     if (decoded.kind === "valid") {
       validRecords.push({ record: decoded.record, changeTag });
     } else if (decoded.kind === "newerVersion") {
-      updateSyncState(storage, { hasNewerPayloads: true });
-      storage.set(getNewerPayloadKey(id), payload);
+      saveNewerPayload(storage, cloudRecord);
     } else {
       backUpValue(storage, `cloud/${id}`, payload);
       invalidRecords.push(cloudRecord);

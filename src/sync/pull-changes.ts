@@ -8,12 +8,14 @@ import { readSyncState, updateSyncState } from "@/store/sync-state";
 import type { CloudSession } from "./cloud-session";
 import { completeFirstPull } from "./first-pull";
 import { mergePulledRecords } from "./merge-records";
+import { canRetryNewerPayloads, discardNewerPayloads } from "./newer-payloads";
 import { SyncError, toSyncError } from "./sync-error";
 import { syncActivityAtom } from "./sync-status";
 
 /** Stores each page's token after its records, so that a terminated pull resumes and skips nothing. */
 async function pullPages(store: AppStore, session: CloudSession): Promise<void> {
   const storage = store.get(libraryStorageAtom);
+  if (readSyncState(storage).changeToken === null) discardNewerPayloads(storage);
   let recordCount = 0;
 
   for (;;) {
@@ -33,6 +35,7 @@ async function pullPages(store: AppStore, session: CloudSession): Promise<void> 
 /** Merges every change that the cloud has received since the stored change token. */
 export async function pullChanges(store: AppStore, session: CloudSession): Promise<void> {
   const storage = store.get(libraryStorageAtom);
+  if (canRetryNewerPayloads(storage)) updateSyncState(storage, { changeToken: null });
   try {
     await pullPages(store, session);
   } catch (error) {

@@ -6,10 +6,11 @@ import { libraryStorageAtom } from "@/store/library-atoms";
 import { iteratePendingRecords, pendingCountAtom } from "@/store/pending-records";
 import { updateRecords } from "@/store/update-records";
 
-import { hasNewerPayload, receiveCloudRecords, toCloudRecord } from "./cloud-records";
+import { receiveCloudRecords, toCloudRecord } from "./cloud-records";
 import type { CloudSession } from "./cloud-session";
 import type { CloudError, CloudRecord } from "./cloud-store";
 import { mergeServerRecords } from "./merge-records";
+import { hasNewerPayload } from "./newer-payloads";
 import { SyncError } from "./sync-error";
 import { syncActivityAtom } from "./sync-status";
 

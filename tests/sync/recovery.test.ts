@@ -1,6 +1,8 @@
+import * as recordPayload from "@/core/records/record-payload";
 import { addTitle, rateTitle } from "@/store/library-actions";
 import { episodeMarksAtom, libraryItemAtom } from "@/store/library-atoms";
 import { pendingCountAtom } from "@/store/pending-records";
+import { readSyncState, updateSyncState } from "@/store/sync-state";
 import { writeRecords } from "@/store/write-records";
 import { eraseLocalLibrary, uploadLibraryAgain } from "@/sync/sync-actions";
 
@@ -159,5 +161,53 @@ describe("a payload of a newer schema version", () => {
       expect.objectContaining({ id, payload }),
     );
     expect(tablet.getTitles()).toEqual(["Heat"]);
+  });
+
+  test("stops blocking its record once the zone has been deleted", async () => {
+    const { phone } = await createSyncedDevices();
+    await phone.cloud.push([{ id, payload, changeTag: null }]);
+    rateTitle(phone.store, HEAT, 8);
+    await phone.sync();
+    phone.cloud.reset();
+
+    await phone.sync();
+
+    expect(phone.store.get(pendingCountAtom)).toBe(0);
+  });
+});
+
+describe("after an update to a version that reads the skipped payloads", () => {
+  let phone: TestDevice;
+  let tablet: TestDevice;
+
+  beforeEach(async () => {
+    ({ phone, tablet } = await createSyncedDevices());
+    rateTitle(tablet.store, HEAT, 8);
+    await tablet.sync();
+
+    // For one run, the phone behaves as an app whose payload schema version is 0.
+    const decodeSpy = jest.spyOn(recordPayload, "decodePayload");
+    decodeSpy.mockReturnValue({ kind: "newerVersion" });
+    await phone.sync();
+    updateSyncState(phone.openStorage("library"), { payloadSchemaVersion: 0 });
+    decodeSpy.mockRestore();
+
+    phone.restart();
+    await phone.sync();
+  });
+
+  test("they are merged", () => {
+    expect(phone.store.get(libraryItemAtom("movie-949"))?.userRating).toBe(8);
+  });
+
+  test("an edit of their records is uploaded", async () => {
+    rateTitle(phone.store, HEAT, 3);
+    await syncInOrder(phone, tablet);
+
+    expect(tablet.store.get(libraryItemAtom("movie-949"))?.userRating).toBe(3);
+  });
+
+  test("no further update is required", () => {
+    expect(readSyncState(phone.openStorage("library")).hasNewerPayloads).toBe(false);
   });
 });

@@ -4,7 +4,7 @@ import { parseJson } from "@/core/parse-json";
 
 import { type SyncRecord, syncRecordSchema } from "./record";
 
-const PAYLOAD_SCHEMA_VERSION = 1;
+export const PAYLOAD_SCHEMA_VERSION = 1;
 
 const versionedPayloadSchema = z.object({ schemaVersion: z.int().positive() });
 

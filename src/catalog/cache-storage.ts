@@ -4,9 +4,16 @@ import type { Timestamp } from "@/core/dates/calendar-date";
 import type { KeyValueStorage } from "@/core/key-value-storage";
 
 const TOTAL_LENGTH_KEY = "totalLength";
+const OLDEST_FETCHED_AT_KEY = "oldestFetchedAt";
 
-/** Eviction reads every entry, so it frees enough space for many more writes. */
-const FILL_RATIO_AFTER_EVICTION = 0.75;
+/** Eviction reads every entry, so it goes well below both limits in order to run rarely. */
+const LIMIT_RATIO_AFTER_EVICTION = 0.75;
+
+interface CacheLimits {
+  /** The total number of characters in the entries' JSON. */
+  maxLength: number;
+  maxAgeMs: number;
+}
 
 export interface CacheEntry {
   fetchedAt: Timestamp;
@@ -20,10 +27,13 @@ interface CacheStorage {
 }
 
 /**
- * Stores each entry as `<fetchedAt> <json>`, and evicts the oldest entries when their JSON totals
- * more than `maxLength` characters. `storage` must hold nothing else.
+ * Stores each entry as `<fetchedAt> <json>`. A write evicts the oldest entries if a limit is
+ * exceeded. `storage` must hold nothing else.
  */
-export function createCacheStorage(storage: KeyValueStorage, maxLength: number): CacheStorage {
+export function createCacheStorage(
+  storage: KeyValueStorage,
+  { maxLength, maxAgeMs }: CacheLimits,
+): CacheStorage {
   function getItem(key: string): CacheEntry | undefined {
     const value = storage.getString(key);
     if (value === undefined) return undefined;
@@ -49,19 +59,24 @@ export function createCacheStorage(storage: KeyValueStorage, maxLength: number):
     setTotalLength(getTotalLength() - entry.json.length);
   }
 
-  function evictOldestEntries(): void {
+  function evictOldestEntries(now: Timestamp): void {
     const entries = storage
       .getAllKeys()
-      .filter((key) => key !== TOTAL_LENGTH_KEY)
+      .filter((key) => key !== TOTAL_LENGTH_KEY && key !== OLDEST_FETCHED_AT_KEY)
       .flatMap((key) => {
         const entry = getItem(key);
         return entry ? { key, fetchedAt: entry.fetchedAt, length: entry.json.length } : [];
       })
       .sort((left, right) => left.fetchedAt - right.fetchedAt);
 
+    const targetLength = maxLength * LIMIT_RATIO_AFTER_EVICTION;
+    const targetAgeMs = maxAgeMs * LIMIT_RATIO_AFTER_EVICTION;
     let totalLength = sumBy(entries, (entry) => entry.length);
-    for (const { key, length } of entries) {
-      if (totalLength <= maxLength * FILL_RATIO_AFTER_EVICTION) break;
+    for (const { key, fetchedAt, length } of entries) {
+      if (totalLength <= targetLength && now - fetchedAt <= targetAgeMs) {
+        storage.set(OLDEST_FETCHED_AT_KEY, String(fetchedAt));
+        break;
+      }
       storage.remove(key);
       totalLength -= length;
     }
@@ -72,7 +87,10 @@ export function createCacheStorage(storage: KeyValueStorage, maxLength: number):
     const replacedLength = getItem(key)?.json.length ?? 0;
     storage.set(key, `${fetchedAt} ${json}`);
     setTotalLength(getTotalLength() - replacedLength + json.length);
-    if (getTotalLength() > maxLength) evictOldestEntries();
+    const oldestFetchedAt = Number(storage.getString(OLDEST_FETCHED_AT_KEY)) || 0;
+    if (getTotalLength() > maxLength || fetchedAt - oldestFetchedAt > maxAgeMs) {
+      evictOldestEntries(fetchedAt);
+    }
   }
 
   return { getItem, setItem, removeItem };

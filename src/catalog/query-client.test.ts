@@ -98,6 +98,12 @@ test("an entry older than six months is not used, even offline", async () => {
   expect(await mountQuery(trendingQuery)).toEqual({ title: undefined, errorKind: "offline" });
 });
 
+test("an entry older than six months leaves storage without being read", async () => {
+  await cacheResponse(trendingQuery, 181 * DAY_MS);
+  await mountQuery(recommendationsQuery);
+  expect(storage.getAllKeys().filter((key) => key.includes("trending"))).toEqual([]);
+});
+
 test.each([
   [
     "an entry of another cache version",

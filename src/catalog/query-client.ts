@@ -29,7 +29,10 @@ function canRetry(retryCount: number, error: Error): boolean {
  */
 export function createQueryClient(openStorage: OpenStorage): QueryClient {
   const { persisterFn } = experimental_createQueryPersister<CacheEntry>({
-    storage: createCacheStorage(openStorage(CACHE_STORAGE_ID), MAX_CACHE_LENGTH),
+    storage: createCacheStorage(openStorage(CACHE_STORAGE_ID), {
+      maxLength: MAX_CACHE_LENGTH,
+      maxAgeMs: MAX_CACHE_AGE_MS,
+    }),
     buster: CACHE_VERSION,
     maxAge: MAX_CACHE_AGE_MS,
     serialize: (query) => ({ fetchedAt: query.state.dataUpdatedAt, json: JSON.stringify(query) }),

@@ -1,3 +1,4 @@
+import { DAY_MS } from "@/core/dates/durations";
 import { listEpisodes } from "@/core/episodes/episode-list";
 import { saveTitleMetadata } from "@/store/save-title-metadata";
 
@@ -16,14 +17,14 @@ function getAppendedResources(request: Request | undefined): string[] {
 
 /** `failingResource` makes every request that appends it fail with HTTP 500. */
 function createFixture(failingResource = "") {
-  const { store, now } = new TestDevice();
-  const standIn = createCatalogStandIn({ getCurrentTime: () => now });
+  const device = new TestDevice();
+  const standIn = createCatalogStandIn({ getCurrentTime: () => device.now });
   const { client, requests } = createStubCatalog((request) =>
     failingResource && getAppendedResources(request).includes(failingResource)
       ? new Response(null, { status: 500 })
       : standIn.app.fetch(request),
   );
-  return { store, standIn, client, requests };
+  return { device, store: device.store, standIn, client, requests };
 }
 
 describe("fetchShowMetadata", () => {
@@ -57,6 +58,16 @@ describe("fetchShowMetadata", () => {
       "season/3",
       "season/4",
     ]);
+  });
+
+  it("requests every season again in the next quarter", async () => {
+    const { device, store, client, requests } = createFixture();
+    saveTitleMetadata(store, [await fetchShowMetadata(store, client, ONE_PIECE_ID)]);
+    device.now += 92 * DAY_MS;
+    await fetchShowMetadata(store, client, ONE_PIECE_ID);
+    expect(requests.slice(2).flatMap(getAppendedResources)).toEqual(
+      expect.arrayContaining(["season/1", "season/18", "season/19", "season/22"]),
+    );
   });
 
   it("adds a new season to the stored ones with one request", async () => {

@@ -8,6 +8,7 @@ import type { EpisodeList } from "@/core/episodes/episode-list";
 import { getShowKey } from "@/core/episodes/library-show";
 import {
   getResizedSeasons,
+  getReusableSeasons,
   getSeasonsToRequest,
   mergeSeasons,
 } from "@/core/episodes/season-refresh";
@@ -44,10 +45,11 @@ export async function fetchShowMetadata(
   const storedSeasons = store.get(episodeListAtom(tmdbId))?.seasons ?? [];
   const fetchedAt = store.get(titleMetadataLookupAtom)(getShowKey(tmdbId))?.fetchedAt ?? now;
 
-  const seasonNumbers = getSeasonsToRequest(storedSeasons, fetchedAt, MAX_SEASONS_PER_REQUEST);
+  const reusableSeasons = getReusableSeasons(storedSeasons, fetchedAt, now);
+  const seasonNumbers = getSeasonsToRequest(reusableSeasons, fetchedAt, MAX_SEASONS_PER_REQUEST);
   const facts = await fetchShowFacts(client, { tmdbId, region, seasonNumbers }, options);
 
-  const resizedSeasons = getResizedSeasons(storedSeasons, facts.seasonSummaries);
+  const resizedSeasons = getResizedSeasons(reusableSeasons, facts.seasonSummaries);
   const remainingResults = await Promise.allSettled(
     chunk(difference(resizedSeasons, seasonNumbers), MAX_SEASONS_PER_REQUEST).map((numbers) =>
       fetchShowFacts(client, { tmdbId, region, seasonNumbers: numbers }, options),

@@ -1,3 +1,4 @@
+import { isSameQuarter } from "date-fns/isSameQuarter";
 import { range, sortBy } from "es-toolkit";
 
 import { type Timestamp, toCalendarDate } from "@/core/dates/calendar-date";
@@ -12,6 +13,18 @@ const CORRECTION_PERIOD_MS = 30 * DAY_MS;
 
 /** Every request has room for the latest stored season and the one after it. */
 const MIN_LATEST_SEASON_COUNT = 2;
+
+/**
+ * Returns the stored seasons that a refresh at `now` may skip. The first refresh of each quarter
+ * skips none, which keeps finished seasons within TMDB's caching limit of six months.
+ */
+export function getReusableSeasons(
+  storedSeasons: Season[],
+  fetchedAt: Timestamp,
+  now: Timestamp,
+): Season[] {
+  return isSameQuarter(fetchedAt, now) ? storedSeasons : [];
+}
 
 /**
  * Returns at most `maxCount` season numbers to request before the show's current seasons are known:

@@ -1,3 +1,4 @@
+import { attempt } from "es-toolkit";
 import { z } from "zod";
 
 import type { KeyValueStorage } from "@/core/key-value-storage";
@@ -13,4 +14,9 @@ export function readCachedJson<Value>(
   if (json === undefined) return null;
   const value = parseJson(json);
   return z.validate(schema, value) ? value : null;
+}
+
+/** Ignores a failing write, whose only cost is that the value is absent or older after a restart. */
+export function writeCachedJson(storage: KeyValueStorage, key: string, value: unknown): void {
+  attempt(() => storage.set(key, JSON.stringify(value)));
 }

@@ -1,11 +1,10 @@
-import { attempt } from "es-toolkit";
 import { z } from "zod";
 
 import type { KeyValueStorage } from "@/core/key-value-storage";
 
+import { readCachedJson, writeCachedJson } from "./cached-json";
 import type { RecordGroup } from "./record-group";
 import { getMarkSummaryKey } from "./storage-keys";
-import { readStoredJson } from "./stored-json";
 
 const groupSummarySchema = z.object({
   pendingCount: z.int(),
@@ -29,18 +28,14 @@ export function summarizeGroup(group: RecordGroup): GroupSummary {
   return { pendingCount, oldestTombstoneAt };
 }
 
-export function readMarkSummary(
-  storage: KeyValueStorage,
-  showId: number,
-): GroupSummary | undefined {
-  return readStoredJson(storage, getMarkSummaryKey(showId), groupSummarySchema);
+export function readMarkSummary(storage: KeyValueStorage, showId: number): GroupSummary | null {
+  return readCachedJson(storage, getMarkSummaryKey(showId), groupSummarySchema);
 }
 
-/** Ignores a failing write: the marks are already stored, and an absent summary is recomputed. */
 export function cacheMarkSummary(
   storage: KeyValueStorage,
   showId: number,
   summary: GroupSummary,
 ): void {
-  attempt(() => storage.set(getMarkSummaryKey(showId), JSON.stringify(summary)));
+  writeCachedJson(storage, getMarkSummaryKey(showId), summary);
 }

@@ -69,7 +69,7 @@ export class RecordTable {
 
   private loadSummary(groupKey: string): void {
     const showId = getMarkGroupShowId(groupKey);
-    const cachedSummary = showId === null ? undefined : readMarkSummary(this.storage, showId);
+    const cachedSummary = showId === null ? null : readMarkSummary(this.storage, showId);
     const summary = cachedSummary ?? summarizeGroup(this.getGroup(groupKey));
     if (showId !== null && !cachedSummary) cacheMarkSummary(this.storage, showId, summary);
 

@@ -1,9 +1,11 @@
 import { atomFamily } from "jotai-family";
 import { atom } from "jotai/vanilla";
+import { z } from "zod";
 
+import type { CalendarDate } from "@/core/dates/calendar-date";
 import { computeShowProgress } from "@/core/episodes/compute-show-progress";
 import { getInProgressShows, type LibraryShow } from "@/core/episodes/library-show";
-import type { ShowProgress } from "@/core/episodes/show-progress";
+import { type ShowProgress, showProgressSchema } from "@/core/episodes/show-progress";
 
 import { todayAtom } from "./environment";
 import {
@@ -14,10 +16,25 @@ import {
   markRevisionAtom,
 } from "./library-atoms";
 import { allEpisodeListsWriteCountAtom, episodeListWriteCountAtom } from "./metadata-state";
-import { ShowProgressCache } from "./show-progress-cache";
+import { ShowValueCache } from "./show-value-cache";
+import { getShowProgressKey } from "./storage-keys";
 import { episodeListAtom } from "./title-metadata-atoms";
 
-const progressCacheAtom = atom((get) => new ShowProgressCache(get(libraryStorageAtom)));
+const progressEntrySchema = z.compile(
+  z.object({ computedOn: z.string(), progress: showProgressSchema }),
+);
+type ProgressEntry = z.infer<typeof progressEntrySchema>;
+
+const progressCacheAtom = atom(
+  (get) => new ShowValueCache(get(libraryStorageAtom), getShowProgressKey, progressEntrySchema),
+);
+
+/** Returns null if `entry` is null, an episode has aired since, or the date has moved back. */
+function getCurrentProgress(entry: ProgressEntry | null, today: CalendarDate): ShowProgress | null {
+  if (!entry || today < entry.computedOn) return null;
+  const { nextAirDate } = entry.progress;
+  return nextAirDate === null || today < nextAirDate ? entry.progress : null;
+}
 
 /** A library show's progress. Marks and episodes are read only if the stored value is outdated. */
 export const showProgressAtom = atomFamily((tmdbId: number) =>
@@ -26,12 +43,12 @@ export const showProgressAtom = atomFamily((tmdbId: number) =>
     get(episodeListWriteCountAtom(tmdbId));
     const cache = get(progressCacheAtom);
     const today = get(todayAtom);
-    const cachedProgress = cache.getProgress(tmdbId, today);
+    const cachedProgress = getCurrentProgress(cache.getValue(tmdbId), today);
     if (cachedProgress) return cachedProgress;
 
     const marks = get(episodeMarksAtom(tmdbId));
     const progress = computeShowProgress(get(episodeListAtom(tmdbId)), marks, today);
-    cache.setProgress(tmdbId, today, progress);
+    cache.setValue(tmdbId, { computedOn: today, progress });
     return progress;
   }),
 );
@@ -48,7 +65,8 @@ export const libraryShowsAtom = atom((get): LibraryShow[] => {
   // The cache comes first, because creating atoms for hundreds of shows costs more than parsing.
   return get(showItemsAtom).map((item) => ({
     item,
-    progress: cache.getProgress(item.tmdbId, today) ?? get(showProgressAtom(item.tmdbId)),
+    progress:
+      getCurrentProgress(cache.getValue(item.tmdbId), today) ?? get(showProgressAtom(item.tmdbId)),
   }));
 });
 

@@ -1,4 +1,3 @@
-import { attempt } from "es-toolkit";
 import { atomFamily } from "jotai-family";
 import { atom } from "jotai/vanilla";
 import { z } from "zod";
@@ -11,7 +10,7 @@ import {
   watchTotalSchema,
 } from "@/core/history/watch-totals";
 
-import { readCachedJson } from "./cached-json";
+import { timeZoneOffsetAtom } from "./environment";
 import {
   episodeMarksAtom,
   libraryItemsAtom,
@@ -19,10 +18,18 @@ import {
   markRevisionAtom,
 } from "./library-atoms";
 import { episodeListWriteCountAtom } from "./metadata-state";
+import { ShowValueCache } from "./show-value-cache";
 import { getWatchTotalsKey } from "./storage-keys";
 import { episodeListAtom, titleMetadataLookupAtom } from "./title-metadata-atoms";
 
-const watchTotalsSchema = z.compile(z.array(watchTotalSchema));
+/** The month of a watch time depends on the time zone. */
+const totalsEntrySchema = z.compile(
+  z.object({ timeZoneOffset: z.number(), totals: z.array(watchTotalSchema) }),
+);
+
+const totalsCacheAtom = atom(
+  (get) => new ShowValueCache(get(libraryStorageAtom), getWatchTotalsKey, totalsEntrySchema),
+);
 
 export const resolvedMarksAtom = atomFamily((tmdbId: number) =>
   atom((get) => resolveMarks(get(episodeListAtom(tmdbId)), get(episodeMarksAtom(tmdbId)))),
@@ -31,15 +38,15 @@ export const resolvedMarksAtom = atomFamily((tmdbId: number) =>
 /** Marks and episodes are read only if the stored totals are outdated. */
 const showWatchTotalsAtom = atomFamily((tmdbId: number) =>
   atom((get) => {
-    // Writing the marks or the episode list removes the stored value.
     get(markRevisionAtom(tmdbId));
     get(episodeListWriteCountAtom(tmdbId));
-    const storage = get(libraryStorageAtom);
-    const cachedTotals = readCachedJson(storage, getWatchTotalsKey(tmdbId), watchTotalsSchema);
-    if (cachedTotals) return cachedTotals;
+    const cache = get(totalsCacheAtom);
+    const timeZoneOffset = get(timeZoneOffsetAtom);
+    const entry = cache.getValue(tmdbId);
+    if (entry?.timeZoneOffset === timeZoneOffset) return entry.totals;
 
     const totals = getShowWatchTotals(get(resolvedMarksAtom(tmdbId)));
-    attempt(() => storage.set(getWatchTotalsKey(tmdbId), JSON.stringify(totals)));
+    cache.setValue(tmdbId, { timeZoneOffset, totals });
     return totals;
   }),
 );

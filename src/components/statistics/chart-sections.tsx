@@ -4,15 +4,12 @@ import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
-import { toLocalNoon } from "@/core/dates/calendar-date";
 import type { Statistics } from "@/core/history/statistics";
+import { formatMonth, formatMonthInitial } from "@/lib/format-date";
 import { formatCount, formatVoteAverage } from "@/lib/format-text";
 
 import { ColumnChart } from "./column-chart";
 import { Footnote } from "./footnote";
-
-const monthInitialFormat = new Intl.DateTimeFormat(undefined, { month: "narrow" });
-const monthNameFormat = new Intl.DateTimeFormat(undefined, { month: "long", year: "numeric" });
 
 interface ChartSectionProps {
   statistics: Statistics;
@@ -22,14 +19,11 @@ export function MonthsSection({
   statistics,
   title,
 }: ChartSectionProps & { title: string }): ReactNode {
-  const columns = statistics.months.map(({ month, hours }) => {
-    const monthStart = toLocalNoon(`${month}-01`);
-    return {
-      label: monthInitialFormat.format(monthStart),
-      value: hours,
-      accessibilityLabel: `${monthNameFormat.format(monthStart)}, ${formatCount(hours, "hour")}`,
-    };
-  });
+  const columns = statistics.months.map(({ month, hours }) => ({
+    label: formatMonthInitial(month),
+    value: hours,
+    accessibilityLabel: `${formatMonth(month)}, ${formatCount(hours, "hour")}`,
+  }));
   return (
     <Section icon="calendar_month" title={title}>
       <ColumnChart columns={columns} />

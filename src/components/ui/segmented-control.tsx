@@ -43,7 +43,12 @@ export function SegmentedControl<Value>({
           height={38}
         />
       </View>
-      <View role="tablist" className="absolute inset-0 flex-row">
+      <View
+        // iOS has no trait for "tab" or "tablist". It announces the children of a "tabbar" as tabs.
+        accessibilityRole={process.env.EXPO_OS === "ios" ? "tabbar" : "tablist"}
+        collapsable={false}
+        className="absolute inset-0 flex-row"
+      >
         {options.map(({ label }, index) => (
           <Pressable
             key={label}

@@ -69,7 +69,6 @@ export function MatchScreen({
 
   return (
     <ScreenList
-      automaticallyAdjustKeyboardInsets
       data={uniqBy([...candidates, ...results], getTitleKey)}
       keyExtractor={getTitleKey}
       onEndReached={() => {

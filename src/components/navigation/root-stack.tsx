@@ -13,6 +13,8 @@ export function RootStack(): ReactNode {
     <ThemeProvider value={{ ...DarkTheme, colors }}>
       <Stack screenOptions={useStackOptions()}>
         <Stack.Screen name="(tabs)" options={{ headerShown: false, title: "Cuemark" }} />
+        {/* After a long-press preview, iOS shows this screen before its own options apply. */}
+        <Stack.Screen name="title/[mediaType]/[id]" options={{ headerTransparent: true }} />
       </Stack>
     </ThemeProvider>
   );

@@ -27,6 +27,8 @@ export function SearchScreen(): ReactNode {
   }
 
   function repeatSearch(recentQuery: string): void {
+    // On Android the search bar is an icon, which hides its text, until it is focused.
+    if (process.env.EXPO_OS === "android") searchBarRef.current?.focus();
     searchBarRef.current?.setText(recentQuery);
     setText(recentQuery);
   }

@@ -2,10 +2,10 @@ import { useAtomValue, useStore } from "jotai";
 import { useState } from "react";
 
 import { getTitleKey, type TitleRef } from "@/core/titles/title";
+import { pressedTitleAtom, type TitlePreview } from "@/lib/title-preview";
 import { titleMetadataAtom } from "@/store/title-metadata-atoms";
 
 import { useLibraryItem } from "./use-library-item";
-import { pressedTitleAtom, type TitlePreview } from "./use-open-title";
 
 /**
  * Returns what is known about a title without a request: the pressed card's data, or else its

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
@@ -6,6 +5,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { PersonSummary } from "@/core/credits/person";
 import { joinLabel } from "@/lib/format-text";
+import { openPerson } from "@/lib/navigation";
 
 import { Portrait } from "./portrait";
 
@@ -20,7 +20,7 @@ export function PersonRow({ person, caption }: PersonRowProps): ReactNode {
     <Pressable
       role="button"
       aria-label={joinLabel(person.name, caption)}
-      onPress={() => router.navigate(`/person/${person.personId}`)}
+      onPress={() => openPerson(person.personId)}
       className="flex-row items-center gap-3 px-4 py-2 active:opacity-60"
     >
       <Portrait person={person} size={48} />

@@ -10,7 +10,7 @@ import { CatalogImage } from "@/components/catalog/catalog-image";
 import { ROW_POSTER_WIDTH } from "@/components/titles/title-row";
 import { Fade } from "@/components/ui/fade";
 import { Icon } from "@/components/ui/icon";
-import type { TitlePreview } from "@/hooks/use-open-title";
+import type { TitlePreview } from "@/lib/title-preview";
 
 import { Glow } from "./glow";
 

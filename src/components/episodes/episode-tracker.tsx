@@ -5,11 +5,9 @@ import type { ReactNode } from "react";
 import { CatalogFailureState } from "@/components/catalog/catalog-failure";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ScreenScrollView } from "@/components/ui/screen-scroll-view";
-import { getShowKey } from "@/core/episodes/library-show";
-import { getTitleKey } from "@/core/titles/title";
 import { useLibraryItem } from "@/hooks/use-library-item";
-import { pressedTitleAtom } from "@/hooks/use-open-title";
 import { useShowRefresh } from "@/hooks/use-show-refresh";
+import { useTitlePreview } from "@/hooks/use-title-preview";
 import { checklistAtom } from "@/store/episode-tracker-atoms";
 
 import { SeasonList } from "./season-list";
@@ -25,9 +23,8 @@ export function EpisodeTracker({ tmdbId }: EpisodeTrackerProps): ReactNode {
   const refresh = useShowRefresh(tmdbId);
   const seasons = useAtomValue(checklistAtom(tmdbId));
   const item = useLibraryItem({ mediaType: "tv", tmdbId });
-  const pressedTitle = useAtomValue(pressedTitleAtom);
-  const isPressedShow = pressedTitle !== null && getTitleKey(pressedTitle) === getShowKey(tmdbId);
-  const show = item ?? refresh.data ?? (isPressedShow ? pressedTitle : undefined);
+  const preview = useTitlePreview({ mediaType: "tv", tmdbId });
+  const show = item ?? refresh.data ?? preview;
 
   function retryRefresh(): void {
     void refresh.refetch();

@@ -10,10 +10,10 @@ import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import type { TitleSnapshot } from "@/core/titles/title";
 import { useLibraryItem } from "@/hooks/use-library-item";
-import { pressedTitleAtom } from "@/hooks/use-open-title";
 import { useShowRefresh } from "@/hooks/use-show-refresh";
 import { describeProgress, formatProgressCount } from "@/lib/format-progress";
 import { joinLabel } from "@/lib/format-text";
+import { pressedTitleAtom } from "@/lib/title-preview";
 import { todayAtom } from "@/store/environment";
 import { visibleProgressAtom } from "@/store/episode-tracker-atoms";
 

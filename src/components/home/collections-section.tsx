@@ -13,9 +13,9 @@ import type { Collection } from "@/core/titles/collection";
 import type { FeedList } from "@/hooks/use-home-feed";
 import { formatCollectionFacts, formatShortName } from "@/lib/format-collection";
 import { joinLabel } from "@/lib/format-text";
+import { openCollection } from "@/lib/navigation";
 
 import { canShowItems } from "./hero-sections";
-import { openCollection } from "./open-collection";
 
 const CARD_SIZE = { width: 260, height: 168 };
 
@@ -24,7 +24,7 @@ function CollectionCard({ collection }: { collection: Collection }): ReactNode {
   return (
     <ScalePressable
       aria-label={joinLabel(collection.name, facts)}
-      onPress={() => openCollection(collection)}
+      onPress={() => openCollection(collection.collectionId)}
     >
       <Card className="justify-end p-3" style={CARD_SIZE}>
         <CatalogImage kind="backdrop" path={collection.backdropPath} width={CARD_SIZE.width} />

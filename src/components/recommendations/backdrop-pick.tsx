@@ -6,8 +6,9 @@ import { Fade } from "@/components/ui/fade";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useContentLayout } from "@/hooks/use-content-layout";
-import { type TitlePreview, useOpenTitle } from "@/hooks/use-open-title";
+import { useOpenTitle } from "@/hooks/use-open-title";
 import { joinLabel } from "@/lib/format-text";
+import type { TitlePreview } from "@/lib/title-preview";
 
 interface BackdropPickProps {
   title: TitlePreview;

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -10,13 +9,14 @@ import { ScalePressable } from "@/components/ui/scale-pressable";
 import { Text } from "@/components/ui/text";
 import type { CollectionSummary } from "@/core/titles/collection";
 import { useContentLayout } from "@/hooks/use-content-layout";
+import { openCollection } from "@/lib/navigation";
 
 export function CollectionBanner({ collection }: { collection: CollectionSummary }): ReactNode {
   const { contentWidth } = useContentLayout();
   return (
     <ScalePressable
       aria-label={`Part of ${collection.name}`}
-      onPress={() => router.navigate(`/collection/${collection.collectionId}`)}
+      onPress={() => openCollection(collection.collectionId)}
       className="mx-4 mt-6"
     >
       <Card className="min-h-36 justify-end rounded-2xl">

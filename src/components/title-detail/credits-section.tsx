@@ -12,12 +12,13 @@ import { selectFeaturedCredits } from "@/core/credits/featured-credits";
 import { formatRoles } from "@/core/credits/roles";
 import type { TitleDetail } from "@/core/titles/title-detail";
 import { joinLabel } from "@/lib/format-text";
+import { openPerson } from "@/lib/navigation";
 
 function PersonCard({ person }: { person: CreditedPerson }): ReactNode {
   return (
     <ScalePressable
       aria-label={joinLabel(person.name, ...person.roles)}
-      onPress={() => router.navigate(`/person/${person.personId}`)}
+      onPress={() => openPerson(person.personId)}
     >
       <View className="-mx-0.75 w-26 items-center">
         <Portrait person={person} size={76} />

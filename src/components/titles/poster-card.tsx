@@ -8,9 +8,10 @@ import { MENU_SYMBOLS } from "@/components/ui/menu-symbols";
 import { ScalePressable } from "@/components/ui/scale-pressable";
 import { Text } from "@/components/ui/text";
 import { useLibraryItem } from "@/hooks/use-library-item";
-import { getTitlePath, pressedTitleAtom, type TitlePreview } from "@/hooks/use-open-title";
 import { joinLabel, joinMetadata } from "@/lib/format-text";
 import { LIST_LABELS, MEDIA_TYPE_LABELS } from "@/lib/labels";
+import { getTitlePath } from "@/lib/navigation";
+import { pressedTitleAtom, type TitlePreview } from "@/lib/title-preview";
 
 import { ListBadge } from "./list-badge";
 import { Poster } from "./poster";

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 
 import { useLibraryItem } from "@/hooks/use-library-item";
-import { type TitlePreview, useOpenTitle } from "@/hooks/use-open-title";
+import { useOpenTitle } from "@/hooks/use-open-title";
 import { joinLabel } from "@/lib/format-text";
 import { LIST_LABELS, MEDIA_TYPE_LABELS } from "@/lib/labels";
+import type { TitlePreview } from "@/lib/title-preview";
 
 import { ListBadge } from "./list-badge";
 import { QuickAddButton } from "./quick-add-button";

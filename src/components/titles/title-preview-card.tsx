@@ -5,8 +5,8 @@ import { CatalogImage } from "@/components/catalog/catalog-image";
 import { Fade } from "@/components/ui/fade";
 import { Text } from "@/components/ui/text";
 import { getGenreNames } from "@/core/titles/genres";
-import type { TitlePreview } from "@/hooks/use-open-title";
 import { joinMetadata } from "@/lib/format-text";
+import type { TitlePreview } from "@/lib/title-preview";
 
 import { Poster } from "./poster";
 import { Rating } from "./rating";

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 
 import { type CatalogErrorKind, getCatalogErrorKind } from "@/catalog/catalog-error";
-import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import type { IconName } from "@/components/ui/icon";
 import { Notice } from "@/components/ui/notice";
+import { RetryButton } from "@/components/ui/retry-button";
 
 const EXPLANATIONS: Record<CatalogErrorKind, { icon: IconName; message: string }> = {
   offline: { icon: "wifi_off", message: "You’re offline. Reconnect and it will load." },
@@ -28,7 +28,7 @@ interface CatalogFailureProps {
 export function CatalogFailureState({ title, error, onRetry }: CatalogFailureProps): ReactNode {
   return (
     <EmptyState title={title} {...EXPLANATIONS[getCatalogErrorKind(error) ?? "server"]}>
-      <Button label="Try again" icon="refresh" className="rounded-full" onPress={onRetry} />
+      <RetryButton onPress={onRetry} />
     </EmptyState>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { Button } from "@/components/ui/button";
+import { PillButton } from "@/components/ui/pill-button";
 import type { Collection } from "@/core/titles/collection";
 import { formatCollectionFacts, formatShortName } from "@/lib/format-collection";
 import { openCollection } from "@/lib/navigation";
@@ -15,11 +15,10 @@ export function HeroCollectionPage({ collection }: { collection: Collection }): 
       facts={formatCollectionFacts(collection)}
       onPress={() => openCollection(collection.collectionId)}
     >
-      <Button
+      <PillButton
         label="View collection"
         accessibilityLabel={`View ${collection.name}`}
         icon="auto_awesome_motion"
-        className="rounded-full"
         onPress={() => openCollection(collection.collectionId)}
       />
     </HeroPage>

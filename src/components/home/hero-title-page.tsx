@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 
 import { useNotInterestedItem } from "@/components/recommendations/use-not-interested-item";
 import { useListMenuItems } from "@/components/titles/use-list-menu-items";
-import { Button } from "@/components/ui/button";
 import { IconCircle } from "@/components/ui/icon-circle";
 import { Menu } from "@/components/ui/menu";
+import { PillButton } from "@/components/ui/pill-button";
 import { getGenreNames } from "@/core/titles/genres";
 import type { TitleSummary } from "@/core/titles/title";
 import { useLibraryItem } from "@/hooks/use-library-item";
@@ -22,22 +22,22 @@ function WatchlistButton({ title }: { title: TitleSummary }): ReactNode {
 
   if (list) {
     return (
-      <Button
+      <PillButton
         label={LIST_LABELS[list]}
         accessibilityLabel={`Remove ${title.title} from ${LIST_LABELS[list]}`}
         icon="check"
         variant={list}
-        className="min-w-38 rounded-full"
+        className="min-w-38"
         onPress={() => confirmRemoval(title)}
       />
     );
   }
   return (
-    <Button
+    <PillButton
       label={LIST_LABELS.watchlist}
       accessibilityLabel={`Add ${title.title} to Watchlist`}
       icon="add"
-      className="min-w-38 rounded-full"
+      className="min-w-38"
       onPress={() => addToList(title, "watchlist")}
     />
   );

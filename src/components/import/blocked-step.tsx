@@ -2,11 +2,13 @@ import { onlineManager } from "@tanstack/react-query";
 import { type ReactNode, useEffect } from "react";
 
 import { Button } from "@/components/ui/button";
+import { PillButton } from "@/components/ui/pill-button";
+import { RetryButton } from "@/components/ui/retry-button";
 import { useImportContext } from "@/hooks/use-import-context";
 import { type BlockedState, resetImport } from "@/jobs/import/import-state";
 import { resumeImport, resumeImportWithoutPull } from "@/jobs/import/prepare-import";
 
-import { MessageStep, RetryButton } from "./message-step";
+import { MessageStep } from "./message-step";
 
 export function BlockedStep({ state: { cause, parsed } }: { state: BlockedState }): ReactNode {
   const context = useImportContext();
@@ -25,12 +27,7 @@ export function BlockedStep({ state: { cause, parsed } }: { state: BlockedState 
         title="Import needs a connection"
         message="Your titles have to be found in the catalog. This continues when you’re back online."
       >
-        <Button
-          label="Cancel"
-          variant="secondary"
-          className="rounded-full"
-          onPress={() => resetImport(context.store)}
-        />
+        <PillButton label="Cancel" variant="secondary" onPress={() => resetImport(context.store)} />
       </MessageStep>
     );
   }

@@ -1,13 +1,15 @@
 import { useAtomValue } from "jotai";
 import { type ReactNode, useEffect } from "react";
 
+import { RetryButton } from "@/components/ui/retry-button";
 import { useImportContext } from "@/hooks/use-import-context";
 import { confirmImport, undoImport } from "@/jobs/import/confirm-import";
 import { importStateAtom, resetImport } from "@/jobs/import/import-state";
 
 import { BlockedStep } from "./blocked-step";
+import { ChooseFilesButton } from "./choose-files-button";
 import { ChooseFilesStep } from "./choose-files-step";
-import { ChooseFilesButton, MessageStep, RetryButton } from "./message-step";
+import { MessageStep } from "./message-step";
 import { PreviewStep } from "./preview-step";
 import { ProgressStep } from "./progress-step";
 import { RejectedStep } from "./rejected-step";

@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
 
-import { Button } from "@/components/ui/button";
+import { PillButton } from "@/components/ui/pill-button";
 import { useImportContext } from "@/hooks/use-import-context";
 import type { RejectedState } from "@/jobs/import/import-state";
 import { startImport } from "@/jobs/import/prepare-import";
 
+import { ChooseFilesButton } from "./choose-files-button";
 import { describeProblem } from "./import-messages";
-import { ChooseFilesButton, MessageStep } from "./message-step";
+import { MessageStep } from "./message-step";
 
 export function RejectedStep({ state: { problem, files } }: { state: RejectedState }): ReactNode {
   const context = useImportContext();
@@ -15,16 +16,15 @@ export function RejectedStep({ state: { problem, files } }: { state: RejectedSta
   if (problem.code === "ambiguousDate") {
     return (
       <MessageStep icon="calendar_month" title="Day or month first?" message={message}>
-        <Button
+        <PillButton
           label="Day first, as in 31/12"
           variant="secondary"
-          className="rounded-full"
           onPress={() => void startImport(context, files, "dayFirst")}
         />
-        <Button
+        <PillButton
           label="Month first, as in 12/31"
           variant="secondary"
-          className="mt-2 rounded-full"
+          className="mt-2"
           onPress={() => void startImport(context, files, "monthFirst")}
         />
       </MessageStep>

@@ -1,23 +1,14 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
+import { OpenSearchButton } from "@/components/search/open-search-button";
 import { Button } from "@/components/ui/button";
-
-function openSearchTab(): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate("/search");
-}
 
 /** The two ways to fill the library, for an empty state. */
 export function AddTitlesButtons(): ReactNode {
   return (
     <>
-      <Button
-        label="Search for a title"
-        icon="search"
-        className="rounded-full"
-        onPress={openSearchTab}
-      />
+      <OpenSearchButton />
       <Button
         label="Import from another app"
         variant="plain"

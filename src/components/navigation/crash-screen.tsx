@@ -3,8 +3,8 @@ import { type ReactNode, useEffect } from "react";
 import type { FallbackProps } from "react-error-boundary";
 import { ScrollView } from "react-native";
 
-import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { RetryButton } from "@/components/ui/retry-button";
 import { Text } from "@/components/ui/text";
 
 export function CrashScreen({ error, resetErrorBoundary }: FallbackProps): ReactNode {
@@ -18,12 +18,7 @@ export function CrashScreen({ error, resetErrorBoundary }: FallbackProps): React
         title="Something went wrong"
         message="Cuemark couldn’t show this screen. Your library is still saved."
       >
-        <Button
-          label="Try again"
-          icon="refresh"
-          className="rounded-full"
-          onPress={() => resetErrorBoundary()}
-        />
+        <RetryButton onPress={() => resetErrorBoundary()} />
       </EmptyState>
       <Text selectable variant="metadata" color="muted" className="px-8 text-center">
         {String(error)}

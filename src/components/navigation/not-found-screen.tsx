@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { PillButton } from "@/components/ui/pill-button";
 import { ScreenScrollView } from "@/components/ui/screen-scroll-view";
 
 export function NotFoundScreen(): ReactNode {
@@ -13,12 +13,7 @@ export function NotFoundScreen(): ReactNode {
         title="Page not found"
         message="This link is incomplete, or what it pointed to is gone."
       >
-        <Button
-          label="Go to Home"
-          icon="home"
-          className="rounded-full"
-          onPress={() => router.dismissTo("/")}
-        />
+        <PillButton label="Go to Home" icon="home" onPress={() => router.dismissTo("/")} />
       </EmptyState>
     </ScreenScrollView>
   );

@@ -1,10 +1,11 @@
-import { router, Stack } from "expo-router";
+import { Stack } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import { CatalogFailureState } from "@/components/catalog/catalog-failure";
+import { OpenSearchButton } from "@/components/search/open-search-button";
 import { TitleRowsSkeleton } from "@/components/titles/title-skeletons";
-import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { PillButton } from "@/components/ui/pill-button";
 import { ScreenScrollView } from "@/components/ui/screen-scroll-view";
 import { Section } from "@/components/ui/section";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
@@ -26,12 +27,7 @@ function NoPicksState(): ReactNode {
       title="No picks yet"
       message="Add a few titles you love, and picks will appear here."
     >
-      <Button
-        label="Search for a title"
-        icon="search"
-        className="rounded-full"
-        onPress={() => router.dismissTo("/search")}
-      />
+      <OpenSearchButton />
     </EmptyState>
   );
 }
@@ -39,7 +35,7 @@ function NoPicksState(): ReactNode {
 function NoMatchesState({ onClearFilter }: { onClearFilter: () => void }): ReactNode {
   return (
     <EmptyState icon="filter_alt_off" title="No picks match" message="Try another type or genre.">
-      <Button label="Show all picks" className="rounded-full" onPress={onClearFilter} />
+      <PillButton label="Show all picks" onPress={onClearFilter} />
     </EmptyState>
   );
 }

@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 
 import { CatalogFailureState } from "@/components/catalog/catalog-failure";
 import { TitleRowsSkeleton } from "@/components/titles/title-skeletons";
-import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { PillButton } from "@/components/ui/pill-button";
 import { useIsOnline } from "@/hooks/use-is-online";
 import type { SearchResults } from "@/hooks/use-search-results";
 
@@ -30,10 +30,9 @@ export function SearchPlaceholder({
         title="Search needs a connection"
         message="Your library still works while you’re offline."
       >
-        <Button
+        <PillButton
           label="Open Library"
           icon="video_library"
-          className="rounded-full"
           onPress={() => router.navigate("/library")}
         />
       </EmptyState>

@@ -1,8 +1,8 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { Button } from "@/components/ui/button";
+import { OpenSearchButton } from "@/components/search/open-search-button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { PillButton } from "@/components/ui/pill-button";
 import { NO_TONIGHT_FILTER, type TonightFilter } from "@/core/recommendations/tonight-picks";
 
 const SUGGESTIONS: Record<keyof TonightFilter | "all", { message: string; label: string }> = {
@@ -33,7 +33,7 @@ export function NothingFitsState({
   const update = fieldToRelax ? { [fieldToRelax]: null } : NO_TONIGHT_FILTER;
   return (
     <EmptyState icon="filter_alt_off" title="Nothing fits tonight" message={message}>
-      <Button label={label} className="rounded-full" onPress={() => onChangeFilter(update)} />
+      <PillButton label={label} onPress={() => onChangeFilter(update)} />
     </EmptyState>
   );
 }
@@ -49,12 +49,7 @@ export function NoCandidatesState({ hasHiddenPicks }: { hasHiddenPicks: boolean 
           : "Add titles to your Watchlist or start a show, and picks will appear here."
       }
     >
-      <Button
-        label="Search for a title"
-        icon="search"
-        className="rounded-full"
-        onPress={() => router.dismissTo("/search")}
-      />
+      <OpenSearchButton />
     </EmptyState>
   );
 }

@@ -15,7 +15,7 @@ const VARIANTS = {
   watched: { className: "border border-watched/40 bg-watched/15", contentColor: "watched" },
 } as const;
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;

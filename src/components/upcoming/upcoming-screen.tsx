@@ -1,10 +1,10 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { router, Stack } from "expo-router";
+import { Stack } from "expo-router";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Button } from "@/components/ui/button";
+import { OpenSearchButton } from "@/components/search/open-search-button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Notice } from "@/components/ui/notice";
 import { ScreenList } from "@/components/ui/screen-list";
@@ -70,12 +70,7 @@ export function UpcomingScreen(): ReactNode {
             title="Nothing coming up"
             message="New episodes and Watchlist releases will appear here."
           >
-            <Button
-              label="Search for a title"
-              icon="search"
-              className="rounded-full"
-              onPress={() => router.dismissTo("/search")}
-            />
+            <OpenSearchButton />
           </EmptyState>
         }
       />

@@ -5,7 +5,7 @@ import type { Collection } from "@/core/titles/collection";
 import { formatCount, joinMetadata } from "./format-text";
 
 /** Drops the word "Collection", with which TMDB ends almost every name. */
-export function formatShortName(collection: Collection): string {
+export function formatShortCollectionName(collection: Collection): string {
   return collection.name.replace(/ Collection$/, "");
 }
 

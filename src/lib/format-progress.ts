@@ -2,15 +2,11 @@ import { type EpisodeRef, formatEpisodeCode, isSpecial } from "@/core/episodes/e
 import type { ShowProgress, ShowStatus } from "@/core/episodes/show-progress";
 
 import { formatCount, joinLabel, joinMetadata } from "./format-text";
-
-const STATUS_LABELS: Record<ShowStatus, string | null> = {
-  none: null,
-  watching: "Watching",
-  caughtUp: "Caught up",
-};
+import { SHOW_STATUS_LABELS } from "./labels";
 
 export function getStatusLabel(status: ShowStatus, isStopped: boolean): string | null {
-  return isStopped ? "Stopped" : STATUS_LABELS[status];
+  if (isStopped) return SHOW_STATUS_LABELS.stopped;
+  return status === "none" ? null : SHOW_STATUS_LABELS[status];
 }
 
 export function formatSeasonName(season: number): string {

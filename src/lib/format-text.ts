@@ -17,8 +17,8 @@ export function formatRuntime(runtimeMinutes: number): string {
   return minutes === 0 ? `${hours}h` : `${hours}h ${minutes}m`;
 }
 
-export function formatVoteAverage(voteAverage: number): string {
-  return voteAverage.toFixed(1);
+export function formatAverageRating(averageRating: number): string {
+  return averageRating.toFixed(1);
 }
 
 type OptionalPart = string | number | false | null | undefined;

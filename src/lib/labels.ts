@@ -9,6 +9,12 @@ export const LIST_LABELS: Record<LibraryList, string> = {
 
 export const MEDIA_TYPE_LABELS: Record<MediaType, string> = { movie: "Movie", tv: "TV" };
 
+export const SHOW_STATUS_LABELS = {
+  watching: "Watching",
+  caughtUp: "Caught up",
+  stopped: "Stopped",
+};
+
 export const SORT_FIELD_LABELS: Record<SortField, string> = {
   dateAdded: "Date added",
   title: "Title",

@@ -11,7 +11,7 @@ import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import type { Collection } from "@/core/titles/collection";
 import type { FeedList } from "@/hooks/use-home-feed";
-import { formatCollectionFacts, formatShortName } from "@/lib/format-collection";
+import { formatCollectionFacts, formatShortCollectionName } from "@/lib/format-collection";
 import { joinLabel } from "@/lib/format-text";
 import { openCollection } from "@/lib/navigation";
 
@@ -30,7 +30,7 @@ function CollectionCard({ collection }: { collection: Collection }): ReactNode {
         <CatalogImage kind="backdrop" path={collection.backdropPath} width={CARD_SIZE.width} />
         <Fade edge="bottom" color="card" className="h-3/4" />
         <Text variant="section" numberOfLines={1}>
-          {formatShortName(collection)}
+          {formatShortCollectionName(collection)}
         </Text>
         <Text variant="metadata" color="secondary" numberOfLines={1}>
           {facts}

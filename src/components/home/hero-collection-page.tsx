@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { PillButton } from "@/components/ui/pill-button";
 import type { Collection } from "@/core/titles/collection";
-import { formatCollectionFacts, formatShortName } from "@/lib/format-collection";
+import { formatCollectionFacts, formatShortCollectionName } from "@/lib/format-collection";
 import { openCollection } from "@/lib/navigation";
 
 import { HeroPage } from "./hero-page";
@@ -11,7 +11,7 @@ export function HeroCollectionPage({ collection }: { collection: Collection }): 
   return (
     <HeroPage
       caption="Collection"
-      name={formatShortName(collection)}
+      name={formatShortCollectionName(collection)}
       facts={formatCollectionFacts(collection)}
       onPress={() => openCollection(collection.collectionId)}
     >

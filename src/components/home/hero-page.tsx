@@ -4,7 +4,7 @@ import { Pressable, useWindowDimensions, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { formatVoteAverage, joinLabel } from "@/lib/format-text";
+import { formatAverageRating, joinLabel } from "@/lib/format-text";
 
 /** The screen width that a name needs per character to fit on one line at the hero size. */
 const WIDTH_PER_CHARACTER = 24;
@@ -62,7 +62,7 @@ export function HeroPage({
             <View className="flex-row items-center gap-1">
               <Icon name="star_filled" size={13} color="accent" />
               <Text variant="callout" color="secondary" className="font-normal">
-                {formatVoteAverage(voteAverage)}
+                {formatAverageRating(voteAverage)}
               </Text>
             </View>
           )}

@@ -17,8 +17,8 @@ import type { MatchedGroup } from "@/core/imports/matching/row-group";
 import { getTitleKey, type TitleSnapshot } from "@/core/titles/title";
 import { useCatalogClient } from "@/hooks/use-catalog-client";
 import { useSearchQuery } from "@/hooks/use-search-query";
-import { joinLabel, joinMetadata } from "@/lib/format-text";
-import { MEDIA_TYPE_LABELS } from "@/lib/labels";
+import { joinMetadata } from "@/lib/format-text";
+import { describeTitle } from "@/lib/format-title";
 
 interface MatchScreenProps {
   group: MatchedGroup;
@@ -101,11 +101,7 @@ export function MatchScreen({
       renderItem={({ item }) => (
         <TitleRow
           title={item}
-          accessibilityLabel={joinLabel(
-            item.title,
-            item.releaseYear,
-            MEDIA_TYPE_LABELS[item.mediaType],
-          )}
+          accessibilityLabel={describeTitle(item)}
           onPress={() => onChoose(item)}
           detail={<Rating userRating={null} voteAverage={item.voteAverage} />}
         >

@@ -8,7 +8,8 @@ import { Text } from "@/components/ui/text";
 import type { ItemPlan } from "@/core/imports/item-plan";
 import { useOpenTitle } from "@/hooks/use-open-title";
 import { formatCount, joinLabel, joinMetadata } from "@/lib/format-text";
-import { LIST_LABELS, MEDIA_TYPE_LABELS } from "@/lib/labels";
+import { describeTitle } from "@/lib/format-title";
+import { LIST_LABELS } from "@/lib/labels";
 
 function describeChanges({ itemChange, newRating, newMarks }: ItemPlan): string {
   const isAdded = itemChange === "added";
@@ -29,9 +30,7 @@ export function PlannedTitleRow({ itemPlan }: { itemPlan: ItemPlan }): ReactNode
     <TitleRow
       title={item}
       accessibilityLabel={joinLabel(
-        item.title,
-        item.releaseYear,
-        MEDIA_TYPE_LABELS[item.mediaType],
+        describeTitle(item),
         LIST_LABELS[item.list],
         getRatingLabel(ratings),
         changes,

@@ -5,16 +5,16 @@ import type { ReactNode } from "react";
 import { Chip, ChipRow, ChoiceChips, MenuChip, type Option } from "@/components/ui/chip";
 import type { ShowFilterStatus } from "@/core/library/library-filter";
 import type { LibraryList } from "@/core/library/library-item";
-import { MEDIA_TYPE_OPTIONS } from "@/lib/labels";
+import { MEDIA_TYPE_OPTIONS, SHOW_STATUS_LABELS } from "@/lib/labels";
 import { settingsAtom } from "@/store/library-atoms";
 import { libraryFilterAtom } from "@/store/library-view-atoms";
 
 const ANY_STATUS = { value: null, label: "Any status" };
 const STATUS_OPTIONS: Option<ShowFilterStatus | null>[] = [
   ANY_STATUS,
-  { value: "watching", label: "Watching" },
-  { value: "caughtUp", label: "Caught up" },
-  { value: "stopped", label: "Stopped" },
+  { value: "watching", label: SHOW_STATUS_LABELS.watching },
+  { value: "caughtUp", label: SHOW_STATUS_LABELS.caughtUp },
+  { value: "stopped", label: SHOW_STATUS_LABELS.stopped },
   { value: "none", label: "No episodes marked" },
 ];
 

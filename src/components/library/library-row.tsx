@@ -16,7 +16,8 @@ import { useListActions } from "@/hooks/use-list-actions";
 import { useOpenTitle } from "@/hooks/use-open-title";
 import { describeProgress } from "@/lib/format-progress";
 import { joinLabel } from "@/lib/format-text";
-import { LIST_ICONS, LIST_LABELS, MEDIA_TYPE_LABELS } from "@/lib/labels";
+import { describeTitle } from "@/lib/format-title";
+import { LIST_ICONS, LIST_LABELS } from "@/lib/labels";
 import { showProgressAtom } from "@/store/show-progress-atoms";
 
 interface LibraryRowProps {
@@ -35,13 +36,7 @@ function ItemRow({
   return (
     <SwipeRow
       itemKey={item.key}
-      accessibilityLabel={joinLabel(
-        item.title,
-        item.releaseYear,
-        MEDIA_TYPE_LABELS[item.mediaType],
-        getRatingLabel(item),
-        progressLabel,
-      )}
+      accessibilityLabel={joinLabel(describeTitle(item), getRatingLabel(item), progressLabel)}
       onPress={() => openTitle(item)}
       actions={[
         {

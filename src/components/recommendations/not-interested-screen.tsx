@@ -12,13 +12,12 @@ import type { Dismissal } from "@/core/records/record";
 import { getTitleKey } from "@/core/titles/title";
 import { useLibraryWrite } from "@/hooks/use-library-write";
 import { useOpenTitle } from "@/hooks/use-open-title";
-import { joinLabel } from "@/lib/format-text";
-import { MEDIA_TYPE_LABELS } from "@/lib/labels";
+import { describeTitle } from "@/lib/format-title";
 import { restoreDismissedTitle } from "@/store/library-actions";
 import { dismissalsAtom } from "@/store/library-atoms";
 
 function DismissalRow({ dismissal }: { dismissal: Dismissal }): ReactNode {
-  const { title, releaseYear, mediaType } = dismissal;
+  const { title } = dismissal;
   const openTitle = useOpenTitle();
   const writeLibrary = useLibraryWrite();
 
@@ -29,7 +28,7 @@ function DismissalRow({ dismissal }: { dismissal: Dismissal }): ReactNode {
   return (
     <TitleRow
       title={dismissal}
-      accessibilityLabel={joinLabel(title, releaseYear, MEDIA_TYPE_LABELS[mediaType])}
+      accessibilityLabel={describeTitle(dismissal)}
       onPress={() => openTitle(dismissal)}
       control={
         <TextButton

@@ -6,7 +6,7 @@ import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import type { Statistics } from "@/core/history/statistics";
 import { formatMonth, formatMonthInitial } from "@/lib/format-date";
-import { formatCount, formatVoteAverage } from "@/lib/format-text";
+import { formatCount, formatAverageRating } from "@/lib/format-text";
 
 import { ColumnChart } from "./column-chart";
 import { Footnote } from "./footnote";
@@ -50,7 +50,7 @@ export function RatingsSection({
   return (
     <Section icon="star" title="Your ratings">
       <ColumnChart columns={columns} />
-      <Footnote>Your average is {formatVoteAverage(averageRating)}.</Footnote>
+      <Footnote>Your average is {formatAverageRating(averageRating)}.</Footnote>
     </Section>
   );
 }

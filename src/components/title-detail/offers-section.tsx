@@ -3,6 +3,7 @@ import { useAtomValue } from "jotai";
 import { Fragment, type ReactNode } from "react";
 import { View } from "react-native";
 
+import { OffersAttribution } from "@/components/catalog/offers-attribution";
 import { ProviderLogo } from "@/components/catalog/provider-logo";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
@@ -89,9 +90,7 @@ export function OffersSection({ detail }: { detail: TitleDetail }): ReactNode {
           </Fragment>
         ))}
       </Card>
-      <Text variant="metadata" color="muted" className="mt-1 px-4">
-        Data by provider JustWatch
-      </Text>
+      <OffersAttribution className="mt-1 px-4" />
     </Section>
   );
 }

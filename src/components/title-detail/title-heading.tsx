@@ -7,10 +7,10 @@ import { Text } from "@/components/ui/text";
 import { getGenreNames } from "@/core/titles/genres";
 import type { TitleSnapshot } from "@/core/titles/title";
 import type { TitleDetail } from "@/core/titles/title-detail";
-import { formatCount, formatRuntime, formatVoteAverage, joinMetadata } from "@/lib/format-text";
+import { formatCount, formatRuntime, formatAverageRating, joinMetadata } from "@/lib/format-text";
 
 function CommunityRating({ voteAverage }: { voteAverage: number }): ReactNode {
-  const ratingText = formatVoteAverage(voteAverage);
+  const ratingText = formatAverageRating(voteAverage);
   return (
     <View
       accessible

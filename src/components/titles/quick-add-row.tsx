@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 import { useLibraryItem } from "@/hooks/use-library-item";
 import { useOpenTitle } from "@/hooks/use-open-title";
 import { joinLabel } from "@/lib/format-text";
-import { LIST_LABELS, MEDIA_TYPE_LABELS } from "@/lib/labels";
+import { describeTitle } from "@/lib/format-title";
+import { LIST_LABELS } from "@/lib/labels";
 import type { TitlePreview } from "@/lib/title-preview";
 
 import { ListBadge } from "./list-badge";
@@ -18,12 +19,7 @@ export function QuickAddRow({ title }: { title: TitlePreview }): ReactNode {
   return (
     <TitleRow
       title={title}
-      accessibilityLabel={joinLabel(
-        title.title,
-        title.releaseYear,
-        MEDIA_TYPE_LABELS[title.mediaType],
-        list && LIST_LABELS[list],
-      )}
+      accessibilityLabel={joinLabel(describeTitle(title), list && LIST_LABELS[list])}
       onPress={() => openTitle(title)}
       control={<QuickAddButton title={title} />}
     >

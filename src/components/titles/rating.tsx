@@ -4,13 +4,13 @@ import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { LibraryItem } from "@/core/library/library-item";
-import { formatVoteAverage } from "@/lib/format-text";
+import { formatAverageRating } from "@/lib/format-text";
 
 type RatingProps = Pick<LibraryItem, "userRating" | "voteAverage">;
 
 function formatRating({ userRating, voteAverage }: RatingProps): string | null {
   if (userRating !== null) return String(userRating);
-  return voteAverage === null ? null : formatVoteAverage(voteAverage);
+  return voteAverage === null ? null : formatAverageRating(voteAverage);
 }
 
 export function getRatingLabel(ratings: RatingProps): string | null {

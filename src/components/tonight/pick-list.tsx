@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
+import { OffersAttribution } from "@/components/catalog/offers-attribution";
 import { Button } from "@/components/ui/button";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
-import { Text } from "@/components/ui/text";
 import type { Timestamp } from "@/core/dates/calendar-date";
 import type { TonightCandidate } from "@/core/recommendations/tonight-candidates";
 
@@ -51,9 +51,7 @@ export function PickList({ picks, now }: PickListProps): ReactNode {
           onPress={() => setSkippedCount(endIndex % picks.length)}
         />
       )}
-      <Text variant="metadata" color="muted" className="text-center">
-        Data by provider JustWatch
-      </Text>
+      <OffersAttribution className="text-center" />
     </View>
   );
 }

@@ -34,7 +34,9 @@ export function BackdropScreen({
   const { sideInset } = useContentLayout();
   const backdropHeight = Math.round(useWindowDimensions().height * BACKDROP_HEIGHT_RATIO);
   const scrollOffset = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
+  const trackScrollOffset = useAnimatedScrollHandler((event) =>
+    scrollOffset.set(event.contentOffset.y),
+  );
 
   return (
     <>
@@ -43,7 +45,7 @@ export function BackdropScreen({
         scrollOffset={scrollOffset}
         opaqueOffset={backdropHeight - insets.top - HEADING_CLEARANCE}
       />
-      <Animated.ScrollView onScroll={handleScroll} contentInsetAdjustmentBehavior="never">
+      <Animated.ScrollView onScroll={trackScrollOffset} contentInsetAdjustmentBehavior="never">
         <Backdrop artwork={artwork} height={backdropHeight} scrollOffset={scrollOffset} />
         <View
           className="justify-end"

@@ -10,6 +10,7 @@ import { CatalogImage } from "@/components/catalog/catalog-image";
 import { ROW_POSTER_WIDTH } from "@/components/titles/title-row";
 import { Fade } from "@/components/ui/fade";
 import { Icon } from "@/components/ui/icon";
+import { useOverscrollStretch } from "@/hooks/use-overscroll-stretch";
 import type { TitlePreview } from "@/lib/title-preview";
 
 import { Glow } from "./glow";
@@ -70,10 +71,7 @@ export function Backdrop({ artwork, height, scrollOffset }: BackdropProps): Reac
   const parallaxStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: Math.max(0, scrollOffset.get()) * parallaxRatio }],
   }));
-  const stretchStyle = useAnimatedStyle(() => {
-    const overscroll = Math.max(0, -scrollOffset.get());
-    return { transform: [{ translateY: -overscroll / 2 }, { scale: 1 + overscroll / height }] };
-  });
+  const stretchStyle = useOverscrollStretch(scrollOffset, height);
 
   return (
     <View className="absolute inset-x-0 top-0">

@@ -10,6 +10,7 @@ import Animated, {
 import { CatalogImage } from "@/components/catalog/catalog-image";
 import { POSTER_CARD_WIDTH } from "@/components/titles/poster-card";
 import { Fade } from "@/components/ui/fade";
+import { useOverscrollStretch } from "@/hooks/use-overscroll-stretch";
 
 import type { HeroSlide } from "./hero-sections";
 
@@ -64,15 +65,17 @@ interface HeroArtworkProps {
   slides: HeroSlide[];
   height: number;
   pageOffset: SharedValue<number>;
-  scrollY: SharedValue<number>;
+  scrollOffset: SharedValue<number>;
 }
 
 /** Lies behind the carousel's scroll view, which would clip it when it stretches on a pull. */
-export function HeroArtwork({ slides, height, pageOffset, scrollY }: HeroArtworkProps): ReactNode {
-  const stretchStyle = useAnimatedStyle(() => {
-    const pullDistance = Math.max(0, -scrollY.get());
-    return { transform: [{ translateY: -pullDistance / 2 }, { scale: 1 + pullDistance / height }] };
-  });
+export function HeroArtwork({
+  slides,
+  height,
+  pageOffset,
+  scrollOffset,
+}: HeroArtworkProps): ReactNode {
+  const stretchStyle = useOverscrollStretch(scrollOffset, height);
 
   return (
     <Animated.View

@@ -17,10 +17,10 @@ import { PageIndicator } from "./page-indicator";
 interface HeroCarouselProps {
   slides: HeroSlide[];
   height: number;
-  scrollY: SharedValue<number>;
+  scrollOffset: SharedValue<number>;
 }
 
-export function HeroCarousel({ slides, height, scrollY }: HeroCarouselProps): ReactNode {
+export function HeroCarousel({ slides, height, scrollOffset }: HeroCarouselProps): ReactNode {
   const { width } = useWindowDimensions();
   const pageOffset = useSharedValue(0);
   const trackPageOffset = useAnimatedScrollHandler(({ contentOffset }) => {
@@ -29,7 +29,12 @@ export function HeroCarousel({ slides, height, scrollY }: HeroCarouselProps): Re
 
   return (
     <View style={{ height }}>
-      <HeroArtwork slides={slides} height={height} pageOffset={pageOffset} scrollY={scrollY} />
+      <HeroArtwork
+        slides={slides}
+        height={height}
+        pageOffset={pageOffset}
+        scrollOffset={scrollOffset}
+      />
       <Fade edge="bottom" className="h-80" />
       <Animated.ScrollView
         horizontal

@@ -32,11 +32,11 @@ function SavedPicksNote(): ReactNode {
 interface HeroProps {
   feed: HomeFeed;
   /** The screen's vertical scroll offset. */
-  scrollY: SharedValue<number>;
+  scrollOffset: SharedValue<number>;
 }
 
 /** The featured carousel and the chips that choose its section. It runs under the status bar. */
-export function Hero({ feed, scrollY }: HeroProps): ReactNode {
+export function Hero({ feed, scrollOffset }: HeroProps): ReactNode {
   const [selectedLabel, setSelectedLabel] = useState<string | null>(null);
   const isOnline = useIsOnline();
   const insets = useSafeAreaInsets();
@@ -53,7 +53,9 @@ export function Hero({ feed, scrollY }: HeroProps): ReactNode {
 
   function renderSection({ label, items, isLoading, error }: HeroSection): ReactNode {
     if (items.length > 0)
-      return <HeroCarousel key={label} slides={items} height={height} scrollY={scrollY} />;
+      return (
+        <HeroCarousel key={label} slides={items} height={height} scrollOffset={scrollOffset} />
+      );
     if (isLoading) return <HeroSkeleton height={height} />;
     return (
       <View className="grow justify-end" style={{ paddingTop: insets.top }}>

@@ -15,7 +15,7 @@ export function HomeScreen(): ReactNode {
   const feed = useHomeFeed();
   return (
     <HomeScrollView
-      renderHeader={(scrollY) => <Hero feed={feed} scrollY={scrollY} />}
+      renderHeader={(scrollOffset) => <Hero feed={feed} scrollOffset={scrollOffset} />}
       onRefresh={feed.refresh}
     >
       <ContinueWatchingSection />

@@ -15,10 +15,10 @@ import { useThemeColor } from "@/hooks/use-theme-color";
 /** The scroll offset at which the status bar's background is fully visible. */
 const STATUS_BAR_FADE_DISTANCE = 48;
 
-function StatusBarBackground({ scrollY }: { scrollY: SharedValue<number> }): ReactNode {
+function StatusBarBackground({ scrollOffset }: { scrollOffset: SharedValue<number> }): ReactNode {
   const insets = useSafeAreaInsets();
   const fadeStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollY.get(), [0, STATUS_BAR_FADE_DISTANCE], [0, 1], "clamp"),
+    opacity: interpolate(scrollOffset.get(), [0, STATUS_BAR_FADE_DISTANCE], [0, 1], "clamp"),
   }));
   return (
     <View className="pointer-events-none absolute inset-x-0 top-0 z-10">
@@ -31,7 +31,7 @@ function StatusBarBackground({ scrollY }: { scrollY: SharedValue<number> }): Rea
 
 interface HomeScrollViewProps {
   /** Renders the full-width view that runs under the status bar. */
-  renderHeader: (scrollY: SharedValue<number>) => ReactNode;
+  renderHeader: (scrollOffset: SharedValue<number>) => ReactNode;
   onRefresh: () => Promise<void>;
   children: ReactNode;
 }
@@ -45,9 +45,9 @@ export function HomeScrollView({
   const insets = useSafeAreaInsets();
   const { sideInset } = useContentLayout();
   const spinnerColor = useThemeColor("foreground");
-  const scrollY = useSharedValue(0);
-  const trackScrollY = useAnimatedScrollHandler(({ contentOffset }) => {
-    scrollY.set(contentOffset.y);
+  const scrollOffset = useSharedValue(0);
+  const trackScrollOffset = useAnimatedScrollHandler(({ contentOffset }) => {
+    scrollOffset.set(contentOffset.y);
   });
 
   function startRefresh(): void {
@@ -60,7 +60,7 @@ export function HomeScrollView({
       <Animated.ScrollView
         contentInsetAdjustmentBehavior="never"
         showsVerticalScrollIndicator={false}
-        onScroll={trackScrollY}
+        onScroll={trackScrollOffset}
         refreshControl={
           <RefreshControl
             refreshing={isRefreshing}
@@ -72,12 +72,12 @@ export function HomeScrollView({
           />
         }
       >
-        {renderHeader(scrollY)}
+        {renderHeader(scrollOffset)}
         <View style={{ paddingHorizontal: sideInset, paddingBottom: insets.bottom + 16 }}>
           {children}
         </View>
       </Animated.ScrollView>
-      <StatusBarBackground scrollY={scrollY} />
+      <StatusBarBackground scrollOffset={scrollOffset} />
     </>
   );
 }

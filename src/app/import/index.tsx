@@ -1,13 +1,1 @@
-import { Stack } from "expo-router";
-import type { ReactNode } from "react";
-
-import { ImportScreen } from "@/components/import/import-screen";
-
-export default function ImportRoute(): ReactNode {
-  return (
-    <>
-      <Stack.Screen options={{ title: "Import" }} />
-      <ImportScreen />
-    </>
-  );
-}
+export { ImportScreen as default } from "@/components/import/import-screen";

@@ -31,27 +31,29 @@ export function WatchDateScreen({ entry }: { entry: HistoryEntry }): ReactNode {
   }
 
   return (
-    <ScreenScrollView>
+    <>
       <Stack.Screen options={{ title: "Watch date" }} />
-      <HistoryRow entry={entry} />
-      <View className="gap-3 px-4 pt-2">
-        <Card className="rounded-2xl p-1">
-          <DateTimePicker
-            display="inline"
-            presentation="inline"
-            themeVariant="dark"
-            accentColor={useThemeColor("accent")}
-            value={new Date(toLocalNoon(selectedDate))}
-            maximumDate={endOfDay(toLocalNoon(today))}
-            onValueChange={(_event, date) => setSelectedDate(toCalendarDate(date.getTime()))}
+      <ScreenScrollView>
+        <HistoryRow entry={entry} />
+        <View className="gap-3 px-4 pt-2">
+          <Card className="rounded-2xl p-1">
+            <DateTimePicker
+              display="inline"
+              presentation="inline"
+              themeVariant="dark"
+              accentColor={useThemeColor("accent")}
+              value={new Date(toLocalNoon(selectedDate))}
+              maximumDate={endOfDay(toLocalNoon(today))}
+              onValueChange={(_event, date) => setSelectedDate(toCalendarDate(date.getTime()))}
+            />
+          </Card>
+          <Button
+            label={`Watched on ${formatDate(selectedDate)}`}
+            onPress={() => saveDate(selectedDate)}
           />
-        </Card>
-        <Button
-          label={`Watched on ${formatDate(selectedDate)}`}
-          onPress={() => saveDate(selectedDate)}
-        />
-        <Button label="I don’t remember" variant="secondary" onPress={() => saveDate(null)} />
-      </View>
-    </ScreenScrollView>
+          <Button label="I don’t remember" variant="secondary" onPress={() => saveDate(null)} />
+        </View>
+      </ScreenScrollView>
+    </>
   );
 }

@@ -1,10 +1,11 @@
-import { useAtomValue } from "jotai";
+import { Stack } from "expo-router";
+import { useAtomValue, useStore } from "jotai";
 import { type ReactNode, useEffect } from "react";
 
 import { RetryButton } from "@/components/ui/retry-button";
 import { useImportContext } from "@/hooks/use-import-context";
 import { confirmImport, undoImport } from "@/jobs/import/confirm-import";
-import { importStateAtom, resetImport } from "@/jobs/import/import-state";
+import { type ImportState, importStateAtom, resetImport } from "@/jobs/import/import-state";
 
 import { BlockedStep } from "./blocked-step";
 import { ChooseFilesButton } from "./choose-files-button";
@@ -16,13 +17,8 @@ import { RejectedStep } from "./rejected-step";
 import { SummaryStep } from "./summary-step";
 import { useLeaveGuard } from "./use-leave-guard";
 
-export function ImportScreen(): ReactNode {
+function ImportStep({ state }: { state: ImportState }): ReactNode {
   const context = useImportContext();
-  const { store } = context;
-  const state = useAtomValue(importStateAtom);
-  useLeaveGuard(state);
-  useEffect(() => () => resetImport(store), [store]);
-
   switch (state.step) {
     case "choosing":
       return <ChooseFilesStep />;
@@ -73,4 +69,18 @@ export function ImportScreen(): ReactNode {
         </MessageStep>
       );
   }
+}
+
+export function ImportScreen(): ReactNode {
+  const store = useStore();
+  const state = useAtomValue(importStateAtom);
+  useLeaveGuard(state);
+  useEffect(() => () => resetImport(store), [store]);
+
+  return (
+    <>
+      <Stack.Screen options={{ title: "Import" }} />
+      <ImportStep state={state} />
+    </>
+  );
 }

@@ -78,9 +78,11 @@ function ForYouContent(): ReactNode {
 
 export function ForYouScreen(): ReactNode {
   return (
-    <ScreenScrollView>
+    <>
       <Stack.Screen options={{ title: "For you" }} />
-      <ForYouContent />
-    </ScreenScrollView>
+      <ScreenScrollView>
+        <ForYouContent />
+      </ScreenScrollView>
+    </>
   );
 }

@@ -49,16 +49,18 @@ function StatisticsContent({ titles }: { titles: WatchedTitle[] }): ReactNode {
 export function StatisticsScreen(): ReactNode {
   const titles = useAtomValue(watchedTitlesAtom);
   return (
-    <ScreenScrollView>
+    <>
       <Stack.Screen options={{ title: "Statistics" }} />
-      {titles.length > 0 ? (
-        <StatisticsContent titles={titles} />
-      ) : (
-        <NothingWatchedState
-          icon="bar_chart"
-          message="Your hours, ratings and favourite genres will add up here."
-        />
-      )}
-    </ScreenScrollView>
+      <ScreenScrollView>
+        {titles.length > 0 ? (
+          <StatisticsContent titles={titles} />
+        ) : (
+          <NothingWatchedState
+            icon="bar_chart"
+            message="Your hours, ratings and favourite genres will add up here."
+          />
+        )}
+      </ScreenScrollView>
+    </>
   );
 }

@@ -70,9 +70,11 @@ function renderServicesButton(): ReactNode {
 
 export function TonightScreen(): ReactNode {
   return (
-    <ScreenScrollView>
+    <>
       <Stack.Screen options={{ title: "Tonight", headerRight: renderServicesButton }} />
-      <TonightContent />
-    </ScreenScrollView>
+      <ScreenScrollView>
+        <TonightContent />
+      </ScreenScrollView>
+    </>
   );
 }

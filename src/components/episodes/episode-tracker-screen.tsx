@@ -14,12 +14,12 @@ import { SeasonList } from "./season-list";
 import { TrackerMenu } from "./tracker-menu";
 import { TrackerSkeleton } from "./tracker-skeleton";
 
-interface EpisodeTrackerProps {
+interface EpisodeTrackerScreenProps {
   tmdbId: number;
 }
 
 /** Shows the stored episodes at once, offline too, while their seasons are refreshed. */
-export function EpisodeTracker({ tmdbId }: EpisodeTrackerProps): ReactNode {
+export function EpisodeTrackerScreen({ tmdbId }: EpisodeTrackerScreenProps): ReactNode {
   const refresh = useShowRefresh(tmdbId);
   const seasons = useAtomValue(checklistAtom(tmdbId));
   const item = useLibraryItem({ mediaType: "tv", tmdbId });

@@ -10,12 +10,11 @@ import { Section } from "@/components/ui/section";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import type { Collection } from "@/core/titles/collection";
-import type { FeedList } from "@/hooks/use-home-feed";
 import { formatCollectionFacts, formatShortCollectionName } from "@/lib/format-collection";
 import { joinLabel } from "@/lib/format-text";
 import { openCollection } from "@/lib/navigation";
 
-import { canShowItems } from "./hero-sections";
+import { canShowItems, type FeedList } from "./feed-list";
 
 const CARD_SIZE = { width: 260, height: 168 };
 

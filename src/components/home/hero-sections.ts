@@ -1,7 +1,9 @@
 import { formatReason } from "@/core/recommendations/reasons";
 import type { Collection } from "@/core/titles/collection";
 import { getTitleKey, type TitleSummary } from "@/core/titles/title";
-import type { FeedList, HomeFeed } from "@/hooks/use-home-feed";
+
+import { canShowItems, type FeedList } from "./feed-list";
+import type { HomeFeed } from "./use-home-feed";
 
 const MAX_SLIDE_COUNT = 6;
 
@@ -31,11 +33,6 @@ function createSection<Item>(
   createSlide: (item: Item, index: number) => HeroSlide,
 ): HeroSection {
   return { ...list, label, items: list.items.slice(0, MAX_SLIDE_COUNT).map(createSlide) };
-}
-
-/** True if `list` has items, or may have some once it has loaded. */
-export function canShowItems(list: FeedList<unknown>): boolean {
-  return list.items.length > 0 || list.isLoading;
 }
 
 /** Omits a section that loaded without a slide, such as For you with an empty library. */

@@ -9,12 +9,13 @@ import { Chip, ChipRow } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useContentLayout } from "@/hooks/use-content-layout";
-import type { HomeFeed } from "@/hooks/use-home-feed";
 import { useIsOnline } from "@/hooks/use-is-online";
 
+import { canShowItems } from "./feed-list";
 import { HeroCarousel } from "./hero-carousel";
-import { canShowItems, getHeroSections, type HeroSection } from "./hero-sections";
+import { getHeroSections, type HeroSection } from "./hero-sections";
 import { HeroSkeleton } from "./hero-skeleton";
+import type { HomeFeed } from "./use-home-feed";
 
 const WINDOW_HEIGHT_FRACTION = 0.6;
 const MIN_HEIGHT = 440;

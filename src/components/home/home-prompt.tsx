@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 
-import type { HomeFeed } from "@/hooks/use-home-feed";
-
 import { PromptCard } from "./prompt-card";
+import type { HomeFeed } from "./use-home-feed";
 
 /** Leads to Tonight, or to Search while the library has nothing to pick from. */
 export function HomePrompt({ feed }: { feed: HomeFeed }): ReactNode {

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 
 import { ContinueWatchingSection } from "@/components/episodes/continue-watching-section";
 import { UpcomingSection } from "@/components/upcoming/upcoming-section";
-import { useHomeFeed } from "@/hooks/use-home-feed";
 
 import { CollectionsSection } from "./collections-section";
 import { Hero } from "./hero";
@@ -10,6 +9,7 @@ import { HomePrompt } from "./home-prompt";
 import { HomeScrollView } from "./home-scroll-view";
 import { TopPicksSection } from "./top-picks-section";
 import { TrendingSection } from "./trending-section";
+import { useHomeFeed } from "./use-home-feed";
 
 export function HomeScreen(): ReactNode {
   const feed = useHomeFeed();

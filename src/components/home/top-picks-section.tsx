@@ -6,9 +6,8 @@ import { PosterCardsSkeleton } from "@/components/titles/title-skeletons";
 import { HorizontalList } from "@/components/ui/horizontal-list";
 import { Section } from "@/components/ui/section";
 import type { Recommendation } from "@/core/recommendations/recommendation";
-import type { FeedList } from "@/hooks/use-home-feed";
 
-import { canShowItems } from "./hero-sections";
+import { canShowItems, type FeedList } from "./feed-list";
 
 const MAX_CARD_COUNT = 12;
 

@@ -6,7 +6,8 @@ import { HorizontalList } from "@/components/ui/horizontal-list";
 import { Section } from "@/components/ui/section";
 import { getGenreNames } from "@/core/titles/genres";
 import { getTitleKey, type MediaType, type TitleSummary } from "@/core/titles/title";
-import type { FeedList } from "@/hooks/use-home-feed";
+
+import type { FeedList } from "./feed-list";
 
 const HEADINGS: Record<MediaType, string> = { movie: "Trending movies", tv: "Trending shows" };
 

@@ -4,11 +4,11 @@ import { type ReactNode, useEffect } from "react";
 import { Button } from "@/components/ui/button";
 import { PillButton } from "@/components/ui/pill-button";
 import { RetryButton } from "@/components/ui/retry-button";
-import { useImportContext } from "@/hooks/use-import-context";
 import { type BlockedState, resetImport } from "@/jobs/import/import-state";
 import { resumeImport, resumeImportWithoutPull } from "@/jobs/import/prepare-import";
 
 import { MessageStep } from "./message-step";
+import { useImportContext } from "./use-import-context";
 
 export function BlockedStep({ state: { cause, parsed } }: { state: BlockedState }): ReactNode {
   const context = useImportContext();

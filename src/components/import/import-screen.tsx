@@ -3,7 +3,6 @@ import { useAtomValue, useStore } from "jotai";
 import { type ReactNode, useEffect } from "react";
 
 import { RetryButton } from "@/components/ui/retry-button";
-import { useImportContext } from "@/hooks/use-import-context";
 import { confirmImport, undoImport } from "@/jobs/import/confirm-import";
 import { type ImportState, importStateAtom, resetImport } from "@/jobs/import/import-state";
 
@@ -15,6 +14,7 @@ import { PreviewStep } from "./preview-step";
 import { ProgressStep } from "./progress-step";
 import { RejectedStep } from "./rejected-step";
 import { SummaryStep } from "./summary-step";
+import { useImportContext } from "./use-import-context";
 import { useLeaveGuard } from "./use-leave-guard";
 
 function ImportStep({ state }: { state: ImportState }): ReactNode {

@@ -3,11 +3,11 @@ import type { ReactNode } from "react";
 
 import type { MatchedGroup } from "@/core/imports/matching/row-group";
 import type { TitleSnapshot } from "@/core/titles/title";
-import { useImportContext } from "@/hooks/use-import-context";
 import type { ImportPreview } from "@/jobs/import/import-preview";
 import { chooseMatch } from "@/jobs/import/prepare-import";
 
 import { MatchSearch } from "./match-search";
+import { useImportContext } from "./use-import-context";
 
 interface MatchScreenProps {
   preview: ImportPreview;

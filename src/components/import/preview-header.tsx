@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 
 import { Notice } from "@/components/ui/notice";
 import { isEmptyPlan } from "@/core/imports/import-plan";
-import { useImportContext } from "@/hooks/use-import-context";
 import { countOmittedRows, type ImportPreview } from "@/jobs/import/import-preview";
 import { getPosterTitles } from "@/jobs/import/import-state";
 import { retryFailedLookups, setIncludingLists } from "@/jobs/import/prepare-import";
@@ -12,6 +11,7 @@ import { ListsSwitch } from "./lists-switch";
 import { SOURCE_GUIDES } from "./source-guides";
 import { StepHeader } from "./step-header";
 import { TotalsCard } from "./totals-card";
+import { useImportContext } from "./use-import-context";
 
 function getHeading({ plan, unresolvedGroups }: ImportPreview): string {
   if (!isEmptyPlan(plan)) return "Ready to import";

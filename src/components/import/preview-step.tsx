@@ -5,7 +5,6 @@ import { Button } from "@/components/ui/button";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { ScreenList } from "@/components/ui/screen-list";
 import { isEmptyPlan } from "@/core/imports/import-plan";
-import { useImportContext } from "@/hooks/use-import-context";
 import { confirmImport } from "@/jobs/import/confirm-import";
 import type { PreviewState } from "@/jobs/import/import-state";
 import { formatCount, formatNumber, joinMetadata } from "@/lib/format-text";
@@ -16,6 +15,7 @@ import { getPreviewSections } from "./preview-entries";
 import { PreviewEntryRow } from "./preview-entry-row";
 import { PreviewHeader } from "./preview-header";
 import { useChooseFiles } from "./use-choose-files";
+import { useImportContext } from "./use-import-context";
 
 export function PreviewStep({ state }: { state: PreviewState }): ReactNode {
   const { preview, isUpdating } = state;

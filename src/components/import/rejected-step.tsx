@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 
 import { PillButton } from "@/components/ui/pill-button";
-import { useImportContext } from "@/hooks/use-import-context";
 import type { RejectedState } from "@/jobs/import/import-state";
 import { startImport } from "@/jobs/import/prepare-import";
 
 import { ChooseFilesButton } from "./choose-files-button";
 import { describeProblem } from "./import-messages";
 import { MessageStep } from "./message-step";
+import { useImportContext } from "./use-import-context";
 
 export function RejectedStep({ state: { problem, files } }: { state: RejectedState }): ReactNode {
   const context = useImportContext();

@@ -7,7 +7,6 @@ import { Icon, type IconName } from "@/components/ui/icon";
 import { RowGroup } from "@/components/ui/row-group";
 import { ScreenScrollView } from "@/components/ui/screen-scroll-view";
 import { Text } from "@/components/ui/text";
-import { useImportContext } from "@/hooks/use-import-context";
 import { undoImport } from "@/jobs/import/confirm-import";
 import { getPosterTitles, type SummaryState } from "@/jobs/import/import-state";
 import { formatCount, formatNumber, joinLabel } from "@/lib/format-text";
@@ -16,6 +15,7 @@ import { playChangeHaptic } from "@/lib/haptics";
 import { ActionBar } from "./action-bar";
 import { StepHeader } from "./step-header";
 import { TotalsCard } from "./totals-card";
+import { useImportContext } from "./use-import-context";
 
 interface CountRowProps {
   icon: IconName;

@@ -1,8 +1,9 @@
 import { useRef } from "react";
 
-import { useImportContext } from "@/hooks/use-import-context";
 import { startImport } from "@/jobs/import/prepare-import";
 import { useServices } from "@/lib/services";
+
+import { useImportContext } from "./use-import-context";
 
 /** Returns a function that opens the file picker and starts to import what the user picks. */
 export function useChooseFiles(): () => void {

@@ -2,7 +2,7 @@ import { isLiquidGlassAvailable } from "expo-glass-effect";
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
-import { useStackOptions } from "@/hooks/use-stack-options";
+import { useStackOptions } from "./use-stack-options";
 
 /** The stack of one tab. Its large title collapses as the screen scrolls. */
 export function LargeTitleStack({ title }: { title: string }): ReactNode {

@@ -1,8 +1,9 @@
 import { DarkTheme, Stack, ThemeProvider } from "expo-router";
 import type { ReactNode } from "react";
 
-import { useStackOptions } from "@/hooks/use-stack-options";
 import { useThemeColor } from "@/hooks/use-theme-color";
+
+import { useStackOptions } from "./use-stack-options";
 
 /** Holds the tabs and every screen that is pushed over them. */
 export function RootStack(): ReactNode {

@@ -15,10 +15,10 @@ import {
   matchesTitleFilter,
   NO_TITLE_FILTER,
 } from "@/core/recommendations/title-filter";
-import { useRecommendations } from "@/hooks/use-recommendations";
 
 import { ForYouFilterChips } from "./for-you-filter-chips";
 import { ForYouSections } from "./for-you-sections";
+import { useRecommendations } from "./use-recommendations";
 
 function NoPicksState(): ReactNode {
   return (

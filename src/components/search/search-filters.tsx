@@ -4,8 +4,9 @@ import { View } from "react-native";
 import { ChipRow, ChoiceChips } from "@/components/ui/chip";
 import { Notice } from "@/components/ui/notice";
 import { useIsOnline } from "@/hooks/use-is-online";
-import type { SearchResultType } from "@/hooks/use-search-results";
 import { MEDIA_TYPE_OPTIONS } from "@/lib/labels";
+
+import type { SearchResultType } from "./use-search-results";
 
 const RESULT_TYPE_OPTIONS = [...MEDIA_TYPE_OPTIONS, { value: "person", label: "People" }] as const;
 

@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 import { CatalogFailureNotice } from "@/components/catalog/catalog-failure";
 import { Button } from "@/components/ui/button";
 import { Spinner } from "@/components/ui/spinner";
-import type { SearchResults } from "@/hooks/use-search-results";
+
+import type { SearchResults } from "./use-search-results";
 
 /** The state of the next page. */
 export function SearchFooter({ search }: { search: SearchResults }): ReactNode {

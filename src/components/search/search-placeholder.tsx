@@ -6,9 +6,9 @@ import { TitleRowsSkeleton } from "@/components/titles/title-skeletons";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PillButton } from "@/components/ui/pill-button";
 import { useIsOnline } from "@/hooks/use-is-online";
-import type { SearchResults } from "@/hooks/use-search-results";
 
 import { SearchSuggestions } from "./search-suggestions";
+import type { SearchResults } from "./use-search-results";
 
 interface SearchPlaceholderProps {
   query: string | null;

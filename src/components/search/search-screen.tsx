@@ -6,12 +6,12 @@ import { ScreenList } from "@/components/ui/screen-list";
 import { getSearchResultKey } from "@/core/titles/search-result";
 import { useSearchBarOptions } from "@/hooks/use-search-bar-options";
 import { useSearchQuery } from "@/hooks/use-search-query";
-import { type SearchResultType, useSearchResults } from "@/hooks/use-search-results";
 
 import { SearchFilters } from "./search-filters";
 import { SearchFooter } from "./search-footer";
 import { SearchPlaceholder } from "./search-placeholder";
 import { SearchResultItem } from "./search-result-item";
+import { type SearchResultType, useSearchResults } from "./use-search-results";
 
 export function SearchScreen(): ReactNode {
   const [text, setText] = useState("");

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 
 import { Row } from "@/components/ui/row";
-import { useExportLibrary } from "@/hooks/use-export-library";
+
+import { useExportLibrary } from "./use-export-library";
 
 interface ExportRowProps {
   label: string;

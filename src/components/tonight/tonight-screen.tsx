@@ -13,13 +13,13 @@ import {
   type TonightFilter,
 } from "@/core/recommendations/tonight-picks";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
-import { useTonightCandidates } from "@/hooks/use-tonight-candidates";
 import { settingsAtom } from "@/store/library-atoms";
 import { hiddenUntilByKeyAtom } from "@/store/not-tonight";
 
 import { PickList, PickListSkeleton } from "./pick-list";
 import { NoCandidatesState, NothingFitsState } from "./tonight-empty-states";
 import { TonightFilterChips } from "./tonight-filter-chips";
+import { useTonightCandidates } from "./use-tonight-candidates";
 
 /** The services filter starts on, follows the settings, and is inactive until they name a service. */
 function useTonightFilter(): [TonightFilter, (update: Partial<TonightFilter>) => void] {

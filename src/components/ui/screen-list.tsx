@@ -1,9 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import type { ReactNode, Ref } from "react";
 
-import { useScrollPadding } from "@/hooks/use-scroll-padding";
-
 import { ListCell } from "./list-cell";
+import { useScrollPadding } from "./use-scroll-padding";
 
 interface ScreenListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;

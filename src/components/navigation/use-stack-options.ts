@@ -1,8 +1,7 @@
 import type { NativeStackNavigationOptions } from "expo-router";
 
+import { useThemeColor } from "@/hooks/use-theme-color";
 import { useServices } from "@/lib/services";
-
-import { useThemeColor } from "./use-theme-color";
 
 /** Returns the header and background options that every stack shares. */
 export function useStackOptions(): NativeStackNavigationOptions {

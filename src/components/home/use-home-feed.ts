@@ -2,20 +2,14 @@ import { useQueries, useQuery } from "@tanstack/react-query";
 
 import { FEATURED_COLLECTION_IDS, getCollectionQueryOptions } from "@/catalog/collections";
 import { getTrendingQueryOptions } from "@/catalog/trending";
+import { useRecommendations } from "@/components/recommendations/use-recommendations";
 import type { LibraryItem } from "@/core/library/library-item";
 import type { Recommendation } from "@/core/recommendations/recommendation";
 import type { Collection } from "@/core/titles/collection";
 import type { TitleSummary } from "@/core/titles/title";
+import { useCatalogClient } from "@/hooks/use-catalog-client";
 
-import { useCatalogClient } from "./use-catalog-client";
-import { useRecommendations } from "./use-recommendations";
-
-/** `items` can hold cached values while `isLoading` is true or `error` is set. */
-export interface FeedList<Item> {
-  items: Item[];
-  isLoading: boolean;
-  error: Error | null;
-}
+import type { FeedList } from "./feed-list";
 
 export interface HomeFeed {
   forYou: FeedList<Recommendation>;

@@ -1,8 +1,8 @@
 import type { ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useContentLayout } from "./use-content-layout";
-import { useKeyboardHeight } from "./use-keyboard-height";
+import { useContentLayout } from "@/hooks/use-content-layout";
+import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
 
 const BOTTOM_MARGIN = 32;
 

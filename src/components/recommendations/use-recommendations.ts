@@ -7,13 +7,13 @@ import {
   type Rankings,
   removeDismissedTitles,
 } from "@/core/recommendations/rankings";
+import { useCatalogClient } from "@/hooks/use-catalog-client";
 import { loadRecommendationLists } from "@/jobs/load-recommendation-lists";
 import { useServices } from "@/lib/services";
 import { dismissalsAtom, libraryItemsAtom } from "@/store/library-atoms";
 import { rankingsAtom, updateProfileSnapshot } from "@/store/recommendation-atoms";
 import { recommendationCacheAtom } from "@/store/recommendation-cache";
 
-import { useCatalogClient } from "./use-catalog-client";
 import { useProfileSnapshot } from "./use-profile-snapshot";
 
 export interface Recommendations extends Rankings {

@@ -5,9 +5,8 @@ import { useEffect, useState } from "react";
 import { getSearchQueryOptions } from "@/catalog/search";
 import { addRecentSearch } from "@/core/text/recent-searches";
 import type { SearchResult } from "@/core/titles/search-result";
+import { useCatalogClient } from "@/hooks/use-catalog-client";
 import { recentSearchesAtom } from "@/store/recent-searches";
-
-import { useCatalogClient } from "./use-catalog-client";
 
 /** A rare type could otherwise make the list request hundreds of pages in a row. */
 const MAX_AUTOMATICALLY_FILTERED_RESULT_COUNT = 100;

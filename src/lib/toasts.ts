@@ -2,7 +2,7 @@ import { toast } from "burnt";
 import { atom } from "jotai";
 import { AccessibilityInfo } from "react-native";
 
-export interface ToastAction {
+interface ToastAction {
   label: string;
   onPress: () => void;
 }

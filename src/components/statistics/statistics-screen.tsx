@@ -11,8 +11,10 @@ import { formatCount } from "@/lib/format-text";
 import { todayAtom } from "@/store/environment";
 import { watchedTitlesAtom } from "@/store/watched-title-atoms";
 
-import { GenresSection, MonthsSection, RatingsSection } from "./chart-sections";
 import { Footnote } from "./footnote";
+import { GenresSection } from "./genres-section";
+import { MonthsSection } from "./months-section";
+import { RatingsSection } from "./ratings-section";
 import { StatisticCards } from "./statistic-cards";
 
 function StatisticsContent({ titles }: { titles: WatchedTitle[] }): ReactNode {

@@ -25,17 +25,11 @@ interface PosterCardProps {
   title: TitlePreview;
   /** Defaults to the year and type. */
   caption?: string;
-  width?: number;
   extraMenuItems?: MenuItem[];
 }
 
 /** A poster that opens Title Detail, with quick-add, and a preview and menu on a long press. */
-export function PosterCard({
-  title,
-  caption,
-  width = POSTER_CARD_WIDTH,
-  extraMenuItems,
-}: PosterCardProps): ReactNode {
+export function PosterCard({ title, caption, extraMenuItems }: PosterCardProps): ReactNode {
   const list = useLibraryItem(title)?.list;
   const setPressedTitle = useSetAtom(pressedTitleAtom);
   const menuItems = [...useListMenuItems(title), ...(extraMenuItems ?? [])];
@@ -43,15 +37,15 @@ export function PosterCard({
     caption ?? joinMetadata(title.releaseYear, MEDIA_TYPE_LABELS[title.mediaType]);
 
   return (
-    <View style={{ width }}>
+    <View style={{ width: POSTER_CARD_WIDTH }}>
       <Link href={getTitlePath(title)} asChild>
         <Link.Trigger>
           <ScalePressable
             aria-label={joinLabel(title.title, captionText, list && LIST_LABELS[list])}
-            onPressIn={() => setPressedTitle({ ...title, posterWidth: width })}
+            onPressIn={() => setPressedTitle({ ...title, posterWidth: POSTER_CARD_WIDTH })}
           >
             <View>
-              <Poster title={title} width={width} />
+              <Poster title={title} width={POSTER_CARD_WIDTH} />
               <View className="absolute top-3 left-2 rounded-full bg-background">
                 <ListBadge list={list} />
               </View>

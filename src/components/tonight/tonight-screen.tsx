@@ -1,33 +1,23 @@
 import { router, Stack } from "expo-router";
 import { useAtomValue } from "jotai";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { ScreenScrollView } from "@/components/ui/screen-scroll-view";
 import { listGenres } from "@/core/recommendations/title-filter";
 import {
   findFilterToRelax,
-  NO_TONIGHT_FILTER,
   removeHiddenCandidates,
   selectTonightPicks,
-  type TonightFilter,
 } from "@/core/recommendations/tonight-picks";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
-import { settingsAtom } from "@/store/library-atoms";
 import { hiddenUntilByKeyAtom } from "@/store/not-tonight";
 
 import { PickList, PickListSkeleton } from "./pick-list";
 import { NoCandidatesState, NothingFitsState } from "./tonight-empty-states";
 import { TonightFilterChips } from "./tonight-filter-chips";
 import { useTonightCandidates } from "./use-tonight-candidates";
-
-/** The services filter starts on, follows the settings, and is inactive until they name a service. */
-function useTonightFilter(): [TonightFilter, (update: Partial<TonightFilter>) => void] {
-  const settings = useAtomValue(settingsAtom);
-  const [filter, setFilter] = useState<TonightFilter>({ ...NO_TONIGHT_FILTER, services: settings });
-  const services = filter.services && settings.providerIds.length > 0 ? settings : null;
-  return [{ ...filter, services }, (update) => setFilter({ ...filter, ...update })];
-}
+import { useTonightFilter } from "./use-tonight-filter";
 
 function TonightContent(): ReactNode {
   const [filter, updateFilter] = useTonightFilter();

@@ -5,10 +5,10 @@ import { SECOND_MS } from "@/core/dates/durations";
 import { getAlert } from "./support/alerts";
 import { advanceTime } from "./support/clock";
 import { pressButton, selectTab } from "./support/interactions";
-import { renderApp } from "./support/render-app";
+import { renderApp, type RenderAppOptions, type RenderedApp } from "./support/render-app";
 import { TestDevice } from "./support/test-device";
 
-async function openDeleteScreen(options: Parameters<typeof renderApp>[0] = {}) {
+async function openDeleteScreen(options: RenderAppOptions = {}): Promise<RenderedApp> {
   const library = [{ name: "Arrival" }, { name: "Dark", markCount: 3 }];
   const app = await renderApp({ path: "/settings", library, ...options });
   await pressButton("Delete all library data");

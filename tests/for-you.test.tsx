@@ -62,7 +62,7 @@ describe("For you", () => {
   test("an empty library leads to Search", async () => {
     await renderApp({ path: "/for-you" });
     await pressButton("Search for a title");
-    expect(screen.getPathname()).toBe("/search");
+    expect(screen).toHavePathname("/search");
   });
 
   test("a failure offers a retry", async () => {

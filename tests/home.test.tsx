@@ -6,6 +6,7 @@ import { addTitles } from "@/store/library-actions";
 import { rankingsAtom } from "@/store/recommendation-atoms";
 
 import { advanceTime } from "./support/clock";
+import { getHeadings } from "./support/headings";
 import {
   chooseMenuAction,
   getMenuActionTitles,
@@ -22,10 +23,6 @@ const ARRIVAL_ID = 329865;
 const HER_ID = 152601;
 const FIRST_FOR_YOU_SLIDE = "Interstellar, 2014 · Adventure, Because you rated Arrival 9";
 const FIRST_TRENDING_SLIDE = "Severance, 2022 · Drama, No. 1 this week";
-
-function getHeadings(): string[] {
-  return screen.getAllByRole("heading").map(({ props }) => props.children);
-}
 
 async function pullToRefresh(): Promise<void> {
   await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
@@ -59,14 +56,14 @@ describe("carousel", () => {
   test("a For you slide opens Title Detail", async () => {
     await renderApp({ library: LIBRARY });
     await pressButton(FIRST_FOR_YOU_SLIDE);
-    expect(screen.getPathname()).toBe("/title/movie/157336");
+    expect(screen).toHavePathname("/title/movie/157336");
   });
 
   test("a Collections slide opens its collection", async () => {
     await renderApp();
     await pressButton("Collections");
     await pressButton("View The Dark Knight Collection");
-    expect(screen.getPathname()).toBe("/collection/263");
+    expect(screen).toHavePathname("/collection/263");
   });
 
   test("a recommendation offers both lists and Not interested", async () => {

@@ -60,6 +60,7 @@ test("Undo on the summary empties the library again", async () => {
   const app = await openImport(RATINGS_FILE);
   await chooseFiles();
   await pressButton("Import 2 titles");
+  expect(getTitles(app)).toEqual(["Alien", "Arrival"]);
   await pressButton("Undo");
   expect(getTitles(app)).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
+import type { NamedEntry } from "../dev/libraries/named-entries";
 import { answerAlert, getAlert } from "./support/alerts";
 import { advanceTime } from "./support/clock";
 import {
@@ -10,23 +11,23 @@ import {
   typeInSearchBar,
 } from "./support/interactions";
 import { getLibraryTitles } from "./support/library-rows";
-import { renderApp } from "./support/render-app";
+import { renderApp, type RenderAppOptions, type RenderedApp } from "./support/render-app";
 
-const WATCHED_TITLES = [
+const WATCHED_TITLES: NamedEntry[] = [
   { name: "Arrival", list: "watched", daysAgo: 1 },
   { name: "Shōgun", list: "watched", daysAgo: 2 },
   { name: "Her", list: "watched", daysAgo: 3 },
 ];
 
-function renderLibrary(options = {}) {
+function renderLibrary(options: RenderAppOptions = {}): Promise<RenderedApp> {
   return renderApp({ path: "/library", library: WATCHED_TITLES, ...options });
 }
 
-async function selectList(label) {
+async function selectList(label: string): Promise<void> {
   await pressElement(screen.getByRole("tab", { name: new RegExp(`^${label}`) }));
 }
 
-async function chooseSwipeAction(title, actionLabel) {
+async function chooseSwipeAction(title: string, actionLabel: string): Promise<void> {
   await swipeRow(screen.getByText(title));
   await pressButton(actionLabel);
 }
@@ -45,7 +46,10 @@ describe("an empty library", () => {
 });
 
 describe("lists", () => {
-  const library = [...WATCHED_TITLES, { name: "Sicario", list: "watchlist", daysAgo: 9 }];
+  const library: NamedEntry[] = [
+    ...WATCHED_TITLES,
+    { name: "Sicario", list: "watchlist", daysAgo: 9 },
+  ];
 
   test("acceptance check 3: a title moved to Watched leaves the Watchlist and comes first", async () => {
     await renderLibrary({ library });
@@ -95,7 +99,7 @@ describe("lists", () => {
 });
 
 describe("Remove", () => {
-  async function removeSecondTitle(answer) {
+  async function removeSecondTitle(answer: string): Promise<void> {
     await renderLibrary();
     await chooseSwipeAction("Shōgun", "Remove");
     await answerAlert(answer);

@@ -26,7 +26,7 @@ const CATALOG_SCREEN_PATHS = [
 ];
 
 /** Opens every screen that uses the catalog and lets the background jobs run. */
-async function recordSessionRequests(): Promise<Request[]> {
+async function recordCatalogRequests(): Promise<Request[]> {
   const { app } = createCatalogStandIn({ getCurrentTime: () => Date.now() });
   const fetch = jest.fn(async (request: Request) => app.fetch(request));
   await renderApp({
@@ -56,7 +56,7 @@ function getUrlPattern(request: Request): string {
 }
 
 test("request URLs carry only search terms, ids, page numbers and fixed parameters", async () => {
-  const requests = await recordSessionRequests();
+  const requests = await recordCatalogRequests();
   expect(uniq(requests.map(getUrlPattern)).sort()).toEqual([
     "/collection/{id}",
     "/movie/{id}/recommendations",
@@ -74,7 +74,7 @@ test("request URLs carry only search terms, ids, page numbers and fixed paramete
 });
 
 test("every request is a GET whose only header is the app's token", async () => {
-  const requests = await recordSessionRequests();
+  const requests = await recordCatalogRequests();
   expect(
     uniq(requests.map(({ method, headers }) => [method, ...headers].flat().join(" "))),
   ).toEqual(["GET authorization Bearer test-token"]);

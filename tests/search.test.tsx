@@ -3,15 +3,15 @@ import { fireEvent, screen } from "expo-router/testing-library";
 import { advanceTime } from "./support/clock";
 import { chooseMenuAction, pressButton, selectTab, typeInSearchBar } from "./support/interactions";
 import { getLibraryTitles } from "./support/library-rows";
-import { renderApp } from "./support/render-app";
+import { renderApp, type RenderAppOptions, type RenderedApp } from "./support/render-app";
 
-async function renderSearch(query, options = {}) {
+async function renderSearch(query: string, options: RenderAppOptions = {}): Promise<RenderedApp> {
   const app = await renderApp({ path: "/search", ...options });
   await typeInSearchBar(query);
   return app;
 }
 
-function getSearchParameters({ requests }, name = "query") {
+function getSearchParameters({ requests }: RenderedApp, name = "query"): (string | null)[] {
   return requests
     .filter(({ pathname }) => pathname === "/3/search/multi")
     .map(({ searchParams }) => searchParams.get(name));

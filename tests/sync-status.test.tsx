@@ -10,11 +10,11 @@ import { advanceTime } from "./support/clock";
 import { pressButton, selectTab } from "./support/interactions";
 import { getLibraryTitles } from "./support/library-rows";
 import { ARRIVAL, createMarkChanges, DARK } from "./support/record-fixtures";
-import { renderApp } from "./support/render-app";
+import { renderApp, type RenderedApp } from "./support/render-app";
 import { TestDevice } from "./support/test-device";
 
 /** Launches the app with one title that has not been uploaded. */
-function renderWithCondition(condition: CloudCondition, path = "/settings") {
+function renderWithCondition(condition: CloudCondition, path = "/settings"): Promise<RenderedApp> {
   return renderApp({
     path,
     library: [{ name: "Her" }],
@@ -110,7 +110,7 @@ describe("Sync now", () => {
 });
 
 describe("after the user deleted the app's iCloud data", () => {
-  async function renderWithDeletedZone() {
+  async function renderWithDeletedZone(): Promise<RenderedApp> {
     const app = await renderWithCondition("available");
     app.cloud.deleteZone();
     await pressButton("Sync now");

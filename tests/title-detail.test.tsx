@@ -4,6 +4,7 @@ import { Share } from "react-native";
 
 import { answerAlert } from "./support/alerts";
 import { advanceTime } from "./support/clock";
+import { getHeadings } from "./support/headings";
 import {
   chooseMenuAction,
   goBack,
@@ -21,10 +22,6 @@ function getLinkLabels(name: RegExp): string[] {
   return screen.getAllByRole("link", { name }).map(({ props }) => props.accessibilityLabel);
 }
 
-function getHeadings(): string[] {
-  return screen.getAllByRole("heading").map(({ props }) => props.children);
-}
-
 /** Jest has no layout, and without one the row mounts only its first cards. */
 async function layOutCreditsRow(): Promise<void> {
   const firstCard = screen.getByText("Amy Adams");
@@ -38,8 +35,6 @@ async function layOutCreditsRow(): Promise<void> {
   fireEvent(firstCard, "contentSizeChange", 1300, 150);
   await advanceTime(200);
 }
-
-beforeEach(() => jest.mocked(openBrowserAsync).mockClear());
 
 describe("heading", () => {
   test("a movie shows its tagline, rating, year, runtime and genres", async () => {
@@ -180,7 +175,7 @@ describe("requests", () => {
   test.each([
     ["a movie", 1, ARRIVAL_PATH],
     ["a library show", 2, DARK_PATH],
-  ])("opening %s makes %d", async (_description, expectedCount, path) => {
+  ])("opening %s has a request count of %d", async (_description, expectedCount, path) => {
     const { requests } = await renderApp({
       path: "/library",
       library: [{ name: "Dark", list: "watched" }],

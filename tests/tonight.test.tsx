@@ -74,6 +74,12 @@ describe("picks", () => {
     await renderTonight([], []);
     expect(screen.getByText("Nothing lined up")).toBeOnTheScreen();
   });
+
+  test("an empty library leads to Search", async () => {
+    await renderTonight([], []);
+    await pressButton("Search for a title");
+    expect(screen).toHavePathname("/search");
+  });
 });
 
 describe("filters", () => {

@@ -211,6 +211,9 @@ test("stops sending requests to a catalog that is down", async () => {
 test("sends no request after Cancel", async () => {
   const step = startImport(context, [toPickedFile(UNKNOWN_TITLES_FILE)]);
   await jest.advanceTimersByTimeAsync(500);
+  expect(requests.length).toBeGreaterThan(0);
+  expect(requests.length).toBeLessThan(100);
+
   resetImport(device.store);
   requests.length = 0;
   await finishStep(step);

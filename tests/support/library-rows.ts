@@ -9,5 +9,7 @@ function getListIndex(element: ReactTestInstance): number {
 /** Returns the titles of the mounted rows in display order, which recycling makes differ from tree order. */
 export function getLibraryTitles(): string[] {
   const rows = screen.queryAllByRole("button").filter(({ props }) => props.accessibilityActions);
-  return sortBy(rows, [getListIndex]).map((row) => within(row).getAllByText(/./)[0].props.children);
+  return sortBy(rows, [getListIndex]).map(
+    (row) => within(row).getAllByText(/./)[0]!.props.children,
+  );
 }

@@ -15,7 +15,7 @@ import { advanceTime } from "./clock";
 import { START_TIME } from "./test-device";
 import { createTestServices, type TestServices } from "./test-services";
 
-interface RenderAppOptions {
+export interface RenderAppOptions {
   path?: string;
   /** The library at launch, with its metadata already fetched. */
   library?: LibraryName | NamedEntry[];

@@ -1,9 +1,10 @@
 import { render, screen } from "@testing-library/react-native";
+import type { ReactElement } from "react";
 import { Text, View } from "react-native";
 
 import { ScreenList } from "./screen-list";
 
-function createList(names) {
+function createList(names: string[]): ReactElement {
   return <ScreenList data={names} renderItem={({ item }) => <Text>{item}</Text>} />;
 }
 
@@ -12,7 +13,7 @@ test("a late layout event of a removed row is ignored", () => {
   render(createList(["first", "second"]));
   const { onLayout } = screen
     .UNSAFE_getAllByType(View)
-    .find(({ props }) => props.index === 1).props;
+    .find(({ props }) => props.index === 1)!.props;
   screen.rerender(createList(["first"]));
   expect(() => onLayout({ nativeEvent: { layout: { width: 393, height: 60 } } })).not.toThrow();
 });

@@ -1,11 +1,12 @@
+// Usage: npm run check:native
+// Checks the iOS project as far as is possible without Xcode. It parses Swift but does not compile it.
+
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-// Usage: npm run check:native
-// Checks the iOS project as far as is possible without Xcode. It parses Swift but does not compile it.
 import swiftLanguage from "@ast-grep/lang-swift";
 import { parse, registerDynamicLanguage, type SgNode } from "@ast-grep/napi";
 import plist from "@expo/plist";

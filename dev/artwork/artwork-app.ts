@@ -2,13 +2,13 @@ import { Hono } from "hono";
 import { cors } from "hono/cors";
 import sharp from "sharp";
 
-import { findImageSubject } from "../catalog/image-subjects";
+import { findImageSubjectName } from "../catalog/image-subjects";
 import { drawArtwork, IMAGE_SIZES, type ImageSize } from "./draw-artwork";
 
 const IMAGE_HEADERS = { "Content-Type": "image/jpeg", "Cache-Control": "public, max-age=86400" };
 
 async function renderImage(path: string, size: ImageSize): Promise<Buffer> {
-  const svg = drawArtwork(path, size, findImageSubject(path)?.name);
+  const svg = drawArtwork(path, size, findImageSubjectName(path));
   return sharp(Buffer.from(svg))
     .resize(size.width, size.height)
     .jpeg({ quality: 94, chromaSubsampling: "4:4:4" })

@@ -82,3 +82,16 @@ div:has(+ [role="switch"]:checked) {
   width: 100% !important;
   transform: none !important;
 }
+
+/*
+ * As on iOS, a covered screen and an unselected tab keep their layout. With `display: none`,
+ * FlashList measures rows of height 0 and mounts every one of them.
+ */
+[aria-hidden="true"][style*="display: none"],
+[role="tabpanel"][data-state="inactive"] {
+  display: flex !important;
+  position: absolute;
+  inset: 0;
+  z-index: -1;
+  visibility: hidden;
+}

@@ -31,7 +31,9 @@ export async function loadPreviewApp(): Promise<ReactElement> {
   ]);
   const services: Services = {
     ...standInServices,
-    openStorage: storage.openStorage,
+    // Cached responses and image paths are valid only for the catalog that served them.
+    openStorage: (storageId) =>
+      storage.openStorage(`${standInServices.catalog.baseUrl} ${storageId}`),
     subscribeToNetworkState,
     files: browserFiles,
     showAlert,

@@ -1,6 +1,6 @@
 import { range } from "es-toolkit";
 
-import { MINUTE_MS } from "@/core/dates/durations";
+import { DAY_MS, MINUTE_MS } from "@/core/dates/durations";
 import type { OpenStorage } from "@/core/key-value-storage";
 import { type AppStore, createAppStore } from "@/store/app-store";
 import { todayAtom } from "@/store/environment";
@@ -117,6 +117,21 @@ describe("startRecommendationJob", () => {
     const store = openStore();
     await runJob(store);
     expect(getListKeys(store)).toContain("movie-1");
+  });
+
+  it("removes a title that a refreshed list no longer holds", async () => {
+    const store = createLibraryStore(1);
+    await runJob(store);
+    jest.setSystemTime(Date.now() + 30 * DAY_MS);
+    await runJob(store, () => Response.json({ results: [] }));
+    expect(store.get(recommendationCacheAtom).findTitle("movie-900")).toBeNull();
+  });
+
+  it("refreshes the lists that were fetched while the clock was set ahead", async () => {
+    const store = createLibraryStore(1);
+    await runJob(store);
+    jest.setSystemTime(Date.now() - 365 * DAY_MS);
+    expect(await runJob(store)).toHaveLength(2);
   });
 
   it("empties its storage when the library is empty", async () => {

@@ -2,6 +2,7 @@ import { atom } from "jotai/vanilla";
 import { atomWithDefault } from "jotai/vanilla/utils";
 import { z } from "zod";
 
+import { type KeyValueStorage, removeKeys } from "@/core/key-value-storage";
 import type {
   RecommendationCache,
   RecommendationList,
@@ -67,11 +68,22 @@ export const recommendationCacheAtom = atom((get): RecommendationCache => {
   };
 });
 
+/** Removes every stored value except `lists` and the titles that they hold. */
+function removeUnusedValues(storage: KeyValueStorage, lists: RecommendationCache["lists"]): void {
+  const usedKeys = new Set<string>();
+  for (const [sourceKey, { titleKeys }] of lists) {
+    usedKeys.add(LIST_KEY_PREFIX + sourceKey);
+    for (const titleKey of titleKeys) usedKeys.add(TITLE_KEY_PREFIX + titleKey);
+  }
+  removeKeys(storage, (key) => !usedKeys.has(key));
+}
+
 export function saveRecommendationLists(store: AppStore, fetchedLists: FetchedList[]): void {
   if (fetchedLists.length === 0) return;
   const storage = store.get(storageAtom);
   const fetchedAt = store.get(environmentAtom).getCurrentTime();
   const lists = new Map(store.get(listsAtom));
+  const hasReplacedList = fetchedLists.some(({ sourceKey }) => lists.has(sourceKey));
 
   for (const { sourceKey, titles } of fetchedLists) {
     for (const title of titles) {
@@ -82,22 +94,19 @@ export function saveRecommendationLists(store: AppStore, fetchedLists: FetchedLi
     lists.set(sourceKey, list);
   }
   store.set(listsAtom, lists);
+  if (hasReplacedList) removeUnusedValues(storage, lists);
 }
 
 /** Removes the lists of `sourceKeys`, and those of their titles that no other list holds. */
 export function evictRecommendationLists(store: AppStore, sourceKeys: TitleKey[]): void {
   if (sourceKeys.length === 0) return;
-  const storage = store.get(storageAtom);
   const lists = new Map(store.get(listsAtom));
-  const affectedTitleKeys = sourceKeys.flatMap((key) => lists.get(key)?.titleKeys ?? []);
-
-  for (const sourceKey of sourceKeys) {
-    storage.remove(LIST_KEY_PREFIX + sourceKey);
-    lists.delete(sourceKey);
-  }
-  const referencedKeys = new Set([...lists.values()].flatMap((list) => list.titleKeys));
-  for (const titleKey of affectedTitleKeys) {
-    if (!referencedKeys.has(titleKey)) storage.remove(TITLE_KEY_PREFIX + titleKey);
-  }
+  for (const sourceKey of sourceKeys) lists.delete(sourceKey);
   store.set(listsAtom, lists);
+  removeUnusedValues(store.get(storageAtom), lists);
+}
+
+export function clearRecommendationCache(store: AppStore): void {
+  store.set(listsAtom, new Map());
+  removeKeys(store.get(storageAtom), () => true);
 }

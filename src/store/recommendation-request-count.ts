@@ -1,20 +1,20 @@
 import { z } from "zod";
 
 import type { AppStore } from "./app-store";
+import { readCachedJson } from "./cached-json";
 import { deviceStorageAtom, todayAtom } from "./environment";
-import { readStoredJson } from "./stored-json";
 
-const STORAGE_KEY = "recommendationRequestCount";
+const REQUEST_COUNT_KEY = "recommendationRequestCount";
 
 const dailyCountSchema = z.object({ date: z.iso.date(), requestCount: z.int() });
 
 export function getTodayRequestCount(store: AppStore): number {
-  const stored = readStoredJson(store.get(deviceStorageAtom), STORAGE_KEY, dailyCountSchema);
+  const stored = readCachedJson(store.get(deviceStorageAtom), REQUEST_COUNT_KEY, dailyCountSchema);
   return stored?.date === store.get(todayAtom) ? stored.requestCount : 0;
 }
 
 export function addToTodayRequestCount(store: AppStore, addedCount: number): void {
   const requestCount = getTodayRequestCount(store) + addedCount;
   const json = JSON.stringify({ date: store.get(todayAtom), requestCount });
-  store.get(deviceStorageAtom).set(STORAGE_KEY, json);
+  store.get(deviceStorageAtom).set(REQUEST_COUNT_KEY, json);
 }

@@ -1,5 +1,5 @@
 import type { Timestamp } from "@/core/dates/calendar-date";
-import { DAY_MS } from "@/core/dates/durations";
+import { DAY_MS, getAgeMs } from "@/core/dates/durations";
 import { getTitleKey, type TitleKey, type TitleRef } from "@/core/titles/title";
 
 import { MAX_SEED_LIST_COUNT } from "./affinity";
@@ -22,7 +22,7 @@ const MAX_LIST_AGE_MS = 180 * DAY_MS;
 /** Returns Infinity if the list of `title` is not cached. */
 function getListAgeMs(title: TitleRef, cache: RecommendationCache, now: Timestamp): number {
   const list = cache.lists.get(getTitleKey(title));
-  return list ? now - list.fetchedAt : Infinity;
+  return list ? getAgeMs(list.fetchedAt, now) : Infinity;
 }
 
 function getSeedTitles(profile: TasteProfile): TitleRef[] {

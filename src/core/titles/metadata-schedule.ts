@@ -1,5 +1,5 @@
 import type { Timestamp } from "@/core/dates/calendar-date";
-import { DAY_MS } from "@/core/dates/durations";
+import { DAY_MS, getAgeMs } from "@/core/dates/durations";
 import type { ShowProgress } from "@/core/episodes/show-progress";
 import type { LibraryItem } from "@/core/library/library-item";
 
@@ -32,8 +32,7 @@ function isRefreshDue(candidate: RefreshCandidate, region: string, now: Timestam
   const { metadata } = candidate;
   if (!metadata) return true;
   if (isStillToWatch(candidate) && metadata.streaming?.region !== region) return true;
-  // The absolute value also expires metadata that was fetched while the clock was set ahead.
-  return Math.abs(now - metadata.fetchedAt) >= getMaxAgeMs(candidate);
+  return getAgeMs(metadata.fetchedAt, now) >= getMaxAgeMs(candidate);
 }
 
 /** Missing episode lists come first, because a show's progress is unknown without one. */

@@ -2,7 +2,7 @@ import { experimental_createQueryPersister } from "@tanstack/query-persist-clien
 import { QueryClient } from "@tanstack/react-query";
 
 import { DAY_MS } from "@/core/dates/durations";
-import type { OpenStorage } from "@/core/key-value-storage";
+import { type OpenStorage, removeKeys } from "@/core/key-value-storage";
 
 import { type CacheEntry, createCacheStorage } from "./cache-storage";
 import { getCatalogErrorKind } from "./catalog-error";
@@ -53,4 +53,9 @@ export function createQueryClient(openStorage: OpenStorage): QueryClient {
       },
     },
   });
+}
+
+/** Removes every stored response. Their keys reveal searches, imports and opened titles. */
+export function clearCatalogCache(openStorage: OpenStorage): void {
+  removeKeys(openStorage(CACHE_STORAGE_ID), () => true);
 }

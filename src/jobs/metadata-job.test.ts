@@ -120,11 +120,42 @@ it("sends nothing after it is stopped", async () => {
   expect(catalog.requests).toEqual([]);
 });
 
-it("removes the stored values of removed titles when it starts", async () => {
-  addTitles(device.store, [DARK, ARRIVAL], "watchlist");
-  await runJob();
-  removeTitle(device.store, DARK);
-  stopJob();
-  stopJob = startMetadataJob(device.store, catalog.client);
-  expect(device.openStorage("library-metadata").getAllKeys()).toEqual(["movie-329865"]);
+it("saves nothing for a title that is removed during its request", async () => {
+  standIn.setFault("late");
+  addTitle(device.store, ARRIVAL, "watchlist");
+  await runJob(SECOND_MS);
+  removeTitle(device.store, ARRIVAL);
+  await runJob(MINUTE_MS);
+  expect(getMetadata(ARRIVAL)).toBeNull();
+});
+
+describe("when it starts after a show was removed", () => {
+  beforeEach(async () => {
+    addTitles(device.store, [DARK, ARRIVAL], "watchlist");
+    await runJob();
+    device.store.get(showProgressAtom(DARK.tmdbId));
+    removeTitle(device.store, DARK);
+  });
+
+  function restartJobAfter(delayMs: number): void {
+    stopJob();
+    device.now += delayMs;
+    stopJob = startMetadataJob(device.store, catalog.client);
+  }
+
+  it("removes the show's metadata and episode list", () => {
+    restartJobAfter(DAY_MS);
+    expect(device.openStorage("library-metadata").getAllKeys()).toEqual(["movie-329865"]);
+  });
+
+  it("removes the progress that was computed from that list", () => {
+    restartJobAfter(DAY_MS);
+    addTitle(device.store, DARK, "watchlist");
+    expect(device.store.get(showProgressAtom(DARK.tmdbId)).totalAired).toBeNull();
+  });
+
+  it("keeps a list that was fetched within a day, which a screen may be showing", () => {
+    restartJobAfter(MINUTE_MS);
+    expect(device.openStorage("library-metadata").getAllKeys()).toContain("tv-70523/episodes");
+  });
 });

@@ -1,10 +1,10 @@
 import { attempt } from "es-toolkit";
 
 import type { CatalogClient } from "@/catalog/catalog-client";
-import { MINUTE_MS, SECOND_MS } from "@/core/dates/durations";
+import { DAY_MS, MINUTE_MS, SECOND_MS } from "@/core/dates/durations";
 import type { LibraryItem } from "@/core/library/library-item";
 import { getItemsToRefresh } from "@/core/titles/metadata-schedule";
-import type { TitleKey } from "@/core/titles/title";
+import { getTitleKey, type TitleKey } from "@/core/titles/title";
 import type { AppStore } from "@/store/app-store";
 import { environmentAtom, todayAtom } from "@/store/environment";
 import { libraryItemsAtom, settingsAtom } from "@/store/library-atoms";
@@ -21,6 +21,8 @@ const BATCH_DELAY_MS = 500;
 const FAILURE_DELAY_MS = 4 * SECOND_MS;
 /** How often failed titles are retried and the library is checked for outdated metadata. */
 const RESCAN_INTERVAL_MS = 15 * MINUTE_MS;
+/** A title outside the library keeps newer metadata, which an open Episode Tracker may be showing. */
+const UNUSED_METADATA_RETENTION_MS = DAY_MS;
 
 function getDueItems(store: AppStore): LibraryItem[] {
   const getMetadata = store.get(titleMetadataLookupAtom);
@@ -44,7 +46,10 @@ async function refreshItems(
   const results = await Promise.allSettled(
     items.map((item) => fetchItemMetadata(store, client, item, { priority: "background", signal })),
   );
-  const updates = results.flatMap((result) => (result.status === "fulfilled" ? result.value : []));
+  // The library can be deleted, or another account's opened, while the requests run.
+  const updates = results
+    .flatMap((result) => (result.status === "fulfilled" ? result.value : []))
+    .filter(({ title }) => store.get(libraryItemsAtom).has(getTitleKey(title)));
   const [storageError] = attempt(() => saveTitleMetadata(store, updates));
   return storageError
     ? items
@@ -85,7 +90,7 @@ export function startMetadataJob(store: AppStore, client: CatalogClient): () => 
     scheduleBatch(BATCH_DELAY_MS + failedItems.length * FAILURE_DELAY_MS);
   }
 
-  attempt(() => pruneTitleMetadata(store));
+  attempt(() => pruneTitleMetadata(store, { minAgeMs: UNUSED_METADATA_RETENTION_MS }));
   requestScan();
   const unsubscribers = [libraryItemsAtom, settingsAtom, todayAtom].map((inputAtom) =>
     store.sub(inputAtom, requestScan),

@@ -13,7 +13,8 @@ import { getTitleKey, type TitleRef, type TitleSnapshot } from "@/core/titles/ti
 import { libraryAccountIdAtom } from "./accounts";
 import type { AppStore } from "./app-store";
 import { dismissalsAtom, libraryItemsAtom, settingsAtom } from "./library-atoms";
-import { applyStoredReset, eraseRecords } from "./library-reset";
+import { applyStoredReset, eraseLibraryStorage } from "./library-reset";
+import { isSettingGroupKey } from "./storage-keys";
 import { getActionTime, writeRecords } from "./write-records";
 
 // An action returns its inverse changes: `writeRecords(store, inverseChanges)` undoes it.
@@ -75,8 +76,8 @@ export function restoreDismissedTitle(store: AppStore, ref: TitleRef): RecordCha
 /** Erases everything except settings, on every device of the account. It cannot be undone. */
 export function deleteAllLibraryData(store: AppStore): void {
   if (store.get(libraryAccountIdAtom) === null) {
-    // A `libraryReset` record would erase the cloud library of the account that signs in later.
-    eraseRecords(store, getActionTime(store).monotonicNow);
+    // Tombstones would delete titles from the cloud library of the account that signs in later.
+    eraseLibraryStorage(store, isSettingGroupKey);
     return;
   }
   writeRecords(store, [LIBRARY_RESET_CHANGE]);

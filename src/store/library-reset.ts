@@ -1,11 +1,15 @@
 import type { Timestamp } from "@/core/dates/calendar-date";
+import { removeKeys } from "@/core/key-value-storage";
 import { applyReset } from "@/core/records/library-reset";
 
+import { openCurrentLibrary } from "./accounts";
 import type { AppStore } from "./app-store";
 import { raiseMaxModifiedAt } from "./device-state";
 import { deviceStorageAtom } from "./environment";
+import { eraseUnsyncedData } from "./erase-unsynced-data";
 import { libraryStorageAtom } from "./library-atoms";
 import { recordTableAtom } from "./library-state";
+import { isGroupKey } from "./storage-keys";
 import { readSyncState, updateSyncState } from "./sync-state";
 import { updateRecords } from "./update-records";
 
@@ -15,7 +19,7 @@ export function getResetAt(store: AppStore): Timestamp | null {
 }
 
 /** Tombstones and queues every record that a reset at `resetAt` erases. */
-export function eraseRecords(store: AppStore, resetAt: Timestamp): void {
+export function tombstoneRecords(store: AppStore, resetAt: Timestamp): void {
   raiseMaxModifiedAt(store.get(deviceStorageAtom), resetAt);
   const storedRecords = store.get(recordTableAtom).getAllRecords();
   updateRecords(store, storedRecords, (stored) => applyReset(stored, resetAt));
@@ -26,6 +30,20 @@ export function applyStoredReset(store: AppStore): void {
   const storage = store.get(libraryStorageAtom);
   const resetAt = getResetAt(store);
   if (resetAt === null || resetAt === readSyncState(storage).appliedResetAt) return;
-  eraseRecords(store, resetAt);
+  tombstoneRecords(store, resetAt);
+  eraseUnsyncedData(store);
   updateSyncState(storage, { appliedResetAt: resetAt });
+}
+
+/** Erases the library from this device only: it writes no tombstones, so nothing reaches the cloud. */
+export function eraseLibraryStorage(store: AppStore, isRetained: (key: string) => boolean): void {
+  const storage = store.get(libraryStorageAtom);
+  try {
+    // Records are removed last, so that a crash leaves no cached value of marks that are gone.
+    removeKeys(storage, (key) => !isRetained(key) && !isGroupKey(key));
+    removeKeys(storage, (key) => !isRetained(key));
+  } finally {
+    openCurrentLibrary(store);
+  }
+  eraseUnsyncedData(store);
 }

@@ -1,8 +1,9 @@
+import { difference } from "es-toolkit";
 import { z } from "zod";
 
 import { type EpisodeList, episodeListSchema } from "@/core/episodes/episode-list";
 import type { KeyValueStorage } from "@/core/key-value-storage";
-import type { TitleKey } from "@/core/titles/title";
+import { type TitleKey, type TitleRef, titleRefSchema } from "@/core/titles/title";
 import { type TitleMetadata, titleMetadataSchema } from "@/core/titles/title-metadata";
 
 import { readCachedJson } from "./cached-json";
@@ -13,6 +14,11 @@ const compiledEpisodeListSchema = z.compile(episodeListSchema);
 /** An episode list has its own key, so that reading a show's metadata parses no episodes. */
 function getEpisodeListKey(titleKey: TitleKey): string {
   return `${titleKey}/episodes`;
+}
+
+function parseStorageKey(key: string): TitleRef | undefined {
+  const [mediaType, tmdbId] = key.split(/[-/]/);
+  return titleRefSchema.safeParse({ mediaType, tmdbId: Number(tmdbId) }).data;
 }
 
 /** The stored metadata and episode lists of one library. Metadata is parsed once, on first use. */
@@ -50,14 +56,17 @@ export class MetadataTable {
     this.storage.set(getEpisodeListKey(titleKey), JSON.stringify(episodeList));
   }
 
-  /** Removes the values of every title that is not in `titleKeys`. */
-  retainTitles(titleKeys: TitleKey[]): void {
-    const retainedKeys = new Set([...titleKeys, ...titleKeys.map(getEpisodeListKey)]);
-    for (const key of this.storage.getAllKeys()) {
-      if (!retainedKeys.has(key)) this.storage.remove(key);
-    }
-    for (const titleKey of this.loadedMetadata.keys()) {
-      if (!retainedKeys.has(titleKey)) this.loadedMetadata.delete(titleKey);
-    }
+  /** Returns the title of each stored value that belongs to none of `titleKeys`. */
+  listTitlesExcept(titleKeys: TitleKey[]): TitleRef[] {
+    const excludedKeys = [...titleKeys, ...titleKeys.map(getEpisodeListKey)];
+    return difference(this.storage.getAllKeys(), excludedKeys).flatMap(
+      (key) => parseStorageKey(key) ?? [],
+    );
+  }
+
+  removeTitle(titleKey: TitleKey): void {
+    this.storage.remove(titleKey);
+    this.loadedMetadata.delete(titleKey);
+    this.storage.remove(getEpisodeListKey(titleKey));
   }
 }

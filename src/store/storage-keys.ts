@@ -4,6 +4,9 @@ import { getRecordKey } from "@/core/records/record-id";
 
 const GROUP_PREFIX = "records/";
 const MARK_GROUP_PREFIX = "records/marks-";
+const SETTING_GROUP_PREFIX = "records/setting-";
+const SHOW_PROGRESS_PREFIX = "showProgress/";
+const WATCH_TOTALS_PREFIX = "watchTotals/";
 
 /** A group is the records under one storage key: all marks of a show, or any other single record. */
 export function getGroupKey(ref: RecordRef): string {
@@ -14,6 +17,10 @@ export function getGroupKey(ref: RecordRef): string {
 
 export function isGroupKey(key: string): boolean {
   return key.startsWith(GROUP_PREFIX);
+}
+
+export function isSettingGroupKey(key: string): boolean {
+  return key.startsWith(SETTING_GROUP_PREFIX);
 }
 
 export function getMarkGroupKey(tmdbId: number): string {
@@ -31,11 +38,15 @@ export function getMarkSummaryKey(tmdbId: number): string {
 }
 
 export function getShowProgressKey(tmdbId: number): string {
-  return `showProgress/${tmdbId}`;
+  return `${SHOW_PROGRESS_PREFIX}${tmdbId}`;
 }
 
 export function getWatchTotalsKey(tmdbId: number): string {
-  return `watchTotals/${tmdbId}`;
+  return `${WATCH_TOTALS_PREFIX}${tmdbId}`;
+}
+
+export function isDerivedShowKey(key: string): boolean {
+  return key.startsWith(SHOW_PROGRESS_PREFIX) || key.startsWith(WATCH_TOTALS_PREFIX);
 }
 
 /** Call before a show's marks or episodes change, so that a crash leaves no stale cached value. */

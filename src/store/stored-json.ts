@@ -3,10 +3,16 @@ import type { z } from "zod";
 import type { KeyValueStorage } from "@/core/key-value-storage";
 import { parseJson } from "@/core/parse-json";
 
+const BACKUP_PREFIX = "backup/";
+
+export function isBackupKey(key: string): boolean {
+  return key.startsWith(BACKUP_PREFIX);
+}
+
 /** Saves `value` under `backup/<key>/<index>` without overwriting a different, earlier backup. */
 export function backUpValue(storage: KeyValueStorage, key: string, value: string): void {
   for (let index = 0; ; index += 1) {
-    const backupKey = `backup/${key}/${index}`;
+    const backupKey = `${BACKUP_PREFIX}${key}/${index}`;
     const existingValue = storage.getString(backupKey);
     if (existingValue === undefined || existingValue === value) {
       storage.set(backupKey, value);

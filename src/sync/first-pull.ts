@@ -4,7 +4,7 @@ import type { AppStore } from "@/store/app-store";
 import { raiseMaxModifiedAt } from "@/store/device-state";
 import { deviceStorageAtom } from "@/store/environment";
 import { libraryStorageAtom } from "@/store/library-atoms";
-import { applyStoredReset, getResetAt } from "@/store/library-reset";
+import { getResetAt, tombstoneRecords } from "@/store/library-reset";
 import { iteratePendingRecords } from "@/store/pending-records";
 import { updateSyncState } from "@/store/sync-state";
 import { updateRecords } from "@/store/update-records";
@@ -30,7 +30,10 @@ export function completeFirstPull(store: AppStore): void {
       ...stored,
       record: { ...stored.record, modifiedAt },
     }));
+    tombstoneRecords(store, resetAt);
   }
-  updateSyncState(store.get(libraryStorageAtom), { hasCompletedPull: true });
-  applyStoredReset(store);
+  updateSyncState(store.get(libraryStorageAtom), {
+    hasCompletedPull: true,
+    appliedResetAt: resetAt,
+  });
 }

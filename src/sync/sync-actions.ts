@@ -1,6 +1,7 @@
-import { libraryAccountIdAtom, openCurrentLibrary } from "@/store/accounts";
+import { libraryAccountIdAtom } from "@/store/accounts";
 import type { AppStore } from "@/store/app-store";
 import { libraryStorageAtom } from "@/store/library-atoms";
+import { eraseLibraryStorage } from "@/store/library-reset";
 import { requeueAllRecords } from "@/store/pending-records";
 import { SYNC_STATE_KEY, updateSyncState } from "@/store/sync-state";
 
@@ -50,13 +51,6 @@ export function uploadLibraryAgain(store: AppStore): void {
  * It writes no tombstones, because they would put the erased ids back into iCloud.
  */
 export function eraseLocalLibrary(store: AppStore): void {
-  const storage = store.get(libraryStorageAtom);
-  try {
-    for (const key of storage.getAllKeys()) {
-      if (key !== SYNC_STATE_KEY) storage.remove(key);
-    }
-  } finally {
-    openCurrentLibrary(store);
-  }
+  eraseLibraryStorage(store, (key) => key === SYNC_STATE_KEY);
   resumeSync(store);
 }

@@ -1,3 +1,5 @@
+import { isEqual } from "es-toolkit";
+
 import type { RecordChange, SyncRecord } from "@/core/records/record";
 import { createMarkChange, createMarkTombstone } from "@/core/records/record-changes";
 import { getRecordKey } from "@/core/records/record-id";
@@ -34,7 +36,7 @@ const MARK_FIELDS = { tmdbId: DARK.tmdbId, season: 1, episodeId: null };
 
 /** A device that logs what each user action stores. */
 export class SimulatedDevice extends TestDevice {
-  private readonly writes: Write[] = [];
+  private writes: Write[] = [];
   private readonly undoChangesByLibrary = new Map<string, RecordChange[]>();
 
   performAction(action: UserAction): void {
@@ -62,9 +64,14 @@ export class SimulatedDevice extends TestDevice {
   private logWrites(previousRecords: Map<string, SyncRecord>): void {
     const accountId = this.store.get(libraryAccountIdAtom);
     const isBeforeFirstPull = !readSyncState(this.store.get(libraryStorageAtom)).hasCompletedPull;
-    for (const [recordKey, record] of this.getRecordsByKey()) {
+    const records = this.getRecordsByKey();
+    if (accountId === null) {
+      // Before any sign-in, "Delete all" drops records without a tombstone.
+      this.writes = this.writes.filter(({ record }) => records.has(getRecordKey(record)));
+    }
+    for (const [recordKey, record] of records) {
       const replacedRecord = previousRecords.get(recordKey);
-      if (record !== replacedRecord) {
+      if (!isEqual(record, replacedRecord)) {
         this.writes.push({ record, replacedRecord, accountId, isBeforeFirstPull });
       }
     }

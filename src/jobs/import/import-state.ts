@@ -106,3 +106,11 @@ export function resetImport(store: AppStore): void {
   cancelStep(store, INITIAL_IMPORT_STATE);
   discardFetchedMetadata(store);
 }
+
+/** Resets an import that has started to write, so that its Undo cannot reach another library. */
+export function discardImportUndo(store: AppStore): void {
+  const state = store.get(importStateAtom);
+  if (isWriting(state) || state.step === "summary" || state.step === "undoFailed") {
+    resetImport(store);
+  }
+}

@@ -2,6 +2,7 @@ import { range } from "es-toolkit";
 
 import { getAddedItem } from "@/core/library/library-changes";
 import { createItemChange } from "@/core/records/record-changes";
+import { switchAccount } from "@/store/accounts";
 import { libraryItemsAtom } from "@/store/library-atoms";
 
 import { HEAT } from "../../../tests/support/record-fixtures";
@@ -36,4 +37,13 @@ test("shows the items that were stored before a write failed", async () => {
   const shownTitles = device.getTitles();
   device.restart();
   expect(shownTitles).toEqual(device.getTitles());
+});
+
+test("writes no batch to the library of an account that signs in meanwhile", async () => {
+  const device = new TestDevice();
+  switchAccount(device.store, "account-1");
+  await Promise.allSettled([
+    writeRecordsInBatches(device.store, CHANGES, () => switchAccount(device.store, "account-2")),
+  ]);
+  expect(device.getTitles()).toHaveLength(0);
 });

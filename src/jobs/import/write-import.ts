@@ -7,6 +7,7 @@ import { getItemChanges } from "@/core/imports/item-plan";
 import type { RecordChange } from "@/core/records/record";
 import type { AppStore } from "@/store/app-store";
 import { deferItemUpdates } from "@/store/deferred-items";
+import { libraryGenerationAtom } from "@/store/library-generation";
 import { writeRecords } from "@/store/write-records";
 
 import { getCurrentLibrary } from "./current-library";
@@ -31,8 +32,12 @@ export async function writeRecordsInBatches(
   const yieldControl = createYieldControl();
   const batches = chunk(changes, CHANGES_PER_WRITE);
   const inverseBatches: RecordChange[][] = [];
+  const libraryGeneration = store.get(libraryGenerationAtom);
   await deferItemUpdates(store, async () => {
     for (const batch of batches) {
+      if (store.get(libraryGenerationAtom) !== libraryGeneration) {
+        throw new Error("The library was erased or replaced between two batches");
+      }
       inverseBatches.push(writeRecords(store, batch));
       onProgress?.(inverseBatches.length, batches.length);
       await yieldControl();

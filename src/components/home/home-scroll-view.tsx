@@ -67,6 +67,8 @@ export function HomeScrollView({
             onRefresh={startRefresh}
             progressViewOffset={insets.top}
             tintColor={spinnerColor}
+            colors={[spinnerColor]}
+            progressBackgroundColor={useThemeColor("overlay")}
             // iOS draws the spinner behind the content, where the stretched artwork would hide it.
             style={{ zIndex: 1 }}
           />

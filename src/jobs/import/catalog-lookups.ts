@@ -4,7 +4,7 @@ import type { RequestOptions } from "@/catalog/request-scheduler";
 import { fetchSearchPage } from "@/catalog/search";
 import { fetchMovieFacts } from "@/catalog/title-facts";
 import { DAY_MS } from "@/core/dates/durations";
-import { listEpisodes } from "@/core/episodes/episode-list";
+import { getRegularSeasons, listEpisodes } from "@/core/episodes/episode-list";
 import type { SourceTitle } from "@/core/imports/import-row";
 import type { CatalogEpisode } from "@/core/imports/matching/episode-match";
 import {
@@ -115,7 +115,7 @@ export function lookUpShow(context: StepContext, tmdbId: number): Promise<ShowLo
     const update = await fetchShowMetadata(store, client, tmdbId, options).catch(ignoreNotFound);
     if (!update) return null;
     // The episodes of a season that did not load must not be reported as unknown to the catalog.
-    if (update.episodeList.seasons.some((season) => season.episodes === null)) {
+    if (getRegularSeasons(update.episodeList).some((season) => season.episodes === null)) {
       throw new CatalogError("invalidResponse", `A season of show ${tmdbId} did not load`);
     }
     retainFetchedMetadata(store, update);

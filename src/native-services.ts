@@ -7,7 +7,8 @@ import { shareAsync } from "expo-sharing";
 import { Alert } from "react-native";
 import { createMMKV } from "react-native-mmkv";
 
-import type { PickedFile, Services } from "@/lib/services";
+import type { PickedFile } from "@/core/imports/picked-file";
+import type { Services } from "@/lib/services";
 
 function subscribeToNetworkState(listener: (isOnline: boolean) => void): () => void {
   function reportState(state: NetworkState): void {

@@ -1,5 +1,5 @@
-import { createJsonCatalog } from "../../tests/support/stub-catalog";
-import { fetchCollection } from "./collections";
+import { createJsonCatalog, runQuery } from "../../tests/support/stub-catalog";
+import { getCollectionQueryOptions } from "./collections";
 
 test("a collection's titles are in release order, with undated titles last", async () => {
   const parts = [
@@ -8,6 +8,6 @@ test("a collection's titles are in release order, with undated titles last", asy
     { id: 1, title: "Alien", release_date: "1979-05-25" },
   ];
   const { client } = createJsonCatalog({ id: 9, name: "Alien Collection", parts });
-  const { titles } = await fetchCollection(client, 9);
+  const { titles } = await runQuery(getCollectionQueryOptions(client, 9));
   expect(titles.map(({ title }) => title)).toEqual(["Alien", "Aliens", "Announced"]);
 });

@@ -30,7 +30,7 @@ const collectionSchema = collectionRowSchema
     titles: sortByReleaseDate(body.parts, "ascending"),
   }));
 
-export function fetchCollection(
+function fetchCollection(
   client: CatalogClient,
   collectionId: number,
   options?: RequestOptions,

@@ -1,5 +1,5 @@
-import { createJsonCatalog } from "../../tests/support/stub-catalog";
-import { fetchPerson } from "./person";
+import { createJsonCatalog, runQuery } from "../../tests/support/stub-catalog";
+import { getPersonQueryOptions } from "./person";
 
 test("a filmography joins the character and the job of one title", async () => {
   const movieRow = { media_type: "movie", id: 1, title: "Arrival" };
@@ -11,6 +11,6 @@ test("a filmography joins the character and the job of one title", async () => {
       crew: [{ ...movieRow, job: "Writer" }],
     },
   });
-  const { filmography } = await fetchPerson(client, 5);
+  const { filmography } = await runQuery(getPersonQueryOptions(client, 5));
   expect(filmography).toMatchObject([{ title: "Arrival", roles: ["Self", "Writer"] }]);
 });

@@ -42,7 +42,7 @@ const personDetailSchema = personRowSchema
     filmography: buildFilmography([...body.combined_credits.cast, ...body.combined_credits.crew]),
   }));
 
-export function fetchPerson(
+function fetchPerson(
   client: CatalogClient,
   personId: number,
   options?: RequestOptions,

@@ -1,5 +1,5 @@
-import { createJsonCatalog } from "../../tests/support/stub-catalog";
-import { fetchProviders } from "./providers";
+import { createJsonCatalog, runQuery } from "../../tests/support/stub-catalog";
+import { getProvidersQueryOptions } from "./providers";
 
 test("returns each provider of the region once, in that region's order", async () => {
   const { client } = createJsonCatalog({
@@ -9,13 +9,13 @@ test("returns each provider of the region once, in that region's order", async (
       { provider_id: 38, provider_name: "BBC iPlayer", display_priorities: { GB: 0 } },
     ],
   });
-  const providers = await fetchProviders(client, "GB");
+  const providers = await runQuery(getProvidersQueryOptions(client, "GB"));
   expect(providers.map(({ name }) => name)).toEqual(["BBC iPlayer", "Netflix"]);
 });
 
 test("the region is not sent", async () => {
   const { client, requests } = createJsonCatalog({ results: [] });
-  await fetchProviders(client, "GB");
+  await runQuery(getProvidersQueryOptions(client, "GB"));
   expect(requests.map(({ url }) => url)).toEqual([
     "https://catalog.test/3/watch/providers/movie",
     "https://catalog.test/3/watch/providers/tv",

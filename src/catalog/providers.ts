@@ -16,7 +16,7 @@ const providerRowsSchema = createResultsSchema(
 );
 
 /** Returns the movie and show providers of `region` in display order. `region` is not sent. */
-export async function fetchProviders(
+async function fetchProviders(
   client: CatalogClient,
   region: string,
   options?: RequestOptions,

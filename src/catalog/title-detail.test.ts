@@ -1,16 +1,16 @@
-import { createJsonCatalog } from "../../tests/support/stub-catalog";
-import { fetchTitleDetail } from "./title-detail";
+import { createJsonCatalog, runQuery } from "../../tests/support/stub-catalog";
+import { getTitleDetailQueryOptions } from "./title-detail";
 
 const OFFER_LINK = "https://www.themoviedb.org/movie/1/watch";
 
 function parseMovie(fields: object) {
   const { client } = createJsonCatalog({ id: 1, title: "Arrival", ...fields });
-  return fetchTitleDetail(client, { mediaType: "movie", tmdbId: 1 });
+  return runQuery(getTitleDetailQueryOptions(client, { mediaType: "movie", tmdbId: 1 }));
 }
 
 function parseShow(fields: object) {
   const { client } = createJsonCatalog({ id: 1, name: "Dark", ...fields });
-  return fetchTitleDetail(client, { mediaType: "tv", tmdbId: 1 });
+  return runQuery(getTitleDetailQueryOptions(client, { mediaType: "tv", tmdbId: 1 }));
 }
 
 async function parseOffers(offers: object) {
@@ -20,7 +20,7 @@ async function parseOffers(offers: object) {
 
 test("a show is requested with the credits of all its seasons", async () => {
   const { client, requests } = createJsonCatalog({ id: 1, name: "Dark" });
-  await fetchTitleDetail(client, { mediaType: "tv", tmdbId: 1 });
+  await runQuery(getTitleDetailQueryOptions(client, { mediaType: "tv", tmdbId: 1 }));
   expect(requests.map(({ url }) => decodeURIComponent(url))).toEqual([
     "https://catalog.test/3/tv/1?append_to_response=aggregate_credits,videos,recommendations,watch/providers",
   ]);

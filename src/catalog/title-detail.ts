@@ -113,7 +113,7 @@ const DETAIL_REQUESTS = {
 };
 
 /** Loads everything that Title Detail shows, in one request. */
-export function fetchTitleDetail(
+function fetchTitleDetail(
   client: CatalogClient,
   { mediaType, tmdbId }: TitleRef,
   options?: RequestOptions,

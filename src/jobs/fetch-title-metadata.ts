@@ -82,8 +82,9 @@ export async function fetchItemMetadata(
   const now = store.get(environmentAtom).getCurrentTime();
   const { region } = store.get(settingsAtom);
   try {
-    if (item.mediaType === "tv")
+    if (item.mediaType === "tv") {
       return await fetchShowMetadata(store, client, item.tmdbId, options);
+    }
     const offersRegion = item.list === "watchlist" ? region : null;
     const facts = await fetchMovieFacts(client, item.tmdbId, offersRegion, options);
     return { title: item, metadata: toTitleMetadata(facts, offersRegion, now), episodeList: null };

@@ -6,14 +6,9 @@ import type { AlertButton } from "react-native";
 
 import type { CatalogConfig } from "@/catalog/catalog-config";
 import type { Timestamp } from "@/core/dates/calendar-date";
+import type { PickedFile } from "@/core/imports/picked-file";
 import type { OpenStorage } from "@/core/key-value-storage";
 import type { CloudStore } from "@/sync/cloud-store";
-
-export interface PickedFile {
-  name: string;
-  sizeBytes: number;
-  readBytes: () => Promise<Uint8Array>;
-}
 
 export interface FileAccess {
   /** Opens the system's file picker. Resolves to an empty array if the user cancels. */

@@ -21,8 +21,9 @@ export function setWatchDate(
 ): RecordChange[] {
   const item = store.get(libraryItemsAtom).get(entry.item.key);
   if (!item) return [];
-  if (item.mediaType === "movie")
+  if (item.mediaType === "movie") {
     return writeRecords(store, [createItemChange({ ...item, watchedAt })]);
+  }
 
   const entryMarks = entry.marks.map(({ mark }) => mark);
   const marks = intersectionBy(

@@ -1,3 +1,5 @@
+import { TimeoutError, withTimeout } from "es-toolkit";
+
 import { SECOND_MS } from "@/core/dates/durations";
 
 import type { CloudStore } from "./cloud-store";
@@ -11,11 +13,12 @@ export interface CloudSession extends Pick<CloudStore, "pull" | "push"> {
   accountId: string;
 }
 
-function withTimeout<Result>(request: Promise<Result>): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new SyncError("timeout")), REQUEST_TIMEOUT_MS);
-    request.finally(() => clearTimeout(timer)).then(resolve, reject);
-  });
+async function sendWithTimeout<Result>(send: () => Promise<Result>): Promise<Result> {
+  try {
+    return await withTimeout(send, REQUEST_TIMEOUT_MS);
+  } catch (error) {
+    throw error instanceof TimeoutError ? new SyncError("timeout") : error;
+  }
 }
 
 /** Rejects if no account is available. Aborting `signal` ends the session at its next response. */
@@ -24,7 +27,7 @@ export async function openCloudSession(
   signal?: AbortSignal,
 ): Promise<CloudSession> {
   async function getAccountId(): Promise<string> {
-    const status = await withTimeout(cloudStore.status());
+    const status = await sendWithTimeout(() => cloudStore.status());
     if (signal?.aborted) throw new SyncError("interrupted");
     if (status.state === "available") return status.accountId;
     throw new SyncError(status.state === "signedOut" ? "notAuthenticated" : "accountUnavailable");
@@ -39,13 +42,13 @@ export async function openCloudSession(
   return {
     accountId,
     async pull(changeToken) {
-      const result = await withTimeout(cloudStore.pull(changeToken));
+      const result = await sendWithTimeout(() => cloudStore.pull(changeToken));
       await verifyAccount();
       return result;
     },
     async push(records) {
       await verifyAccount();
-      const result = await withTimeout(cloudStore.push(records));
+      const result = await sendWithTimeout(() => cloudStore.push(records));
       await verifyAccount();
       return result;
     },

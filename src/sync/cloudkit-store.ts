@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { CloudRecord, CloudStore } from "./cloud-store";
+import { CLOUD_ERROR_CODES, type CloudRecord, type CloudStore } from "./cloud-store";
 
 /** The functions of modules/cloud-store. No compiler checks their results, so they are `unknown`. */
 export interface NativeCloudStore {
@@ -17,15 +17,7 @@ const recordSchema = z.object({
 });
 
 const errorSchema = z.object({
-  code: z.enum([
-    "changeTokenExpired",
-    "zoneNotFound",
-    "userDeletedZone",
-    "limitExceeded",
-    "quotaExceeded",
-    "notAuthenticated",
-    "other",
-  ]),
+  code: z.enum(CLOUD_ERROR_CODES),
   retryAfterSeconds: z.number().optional(),
 });
 

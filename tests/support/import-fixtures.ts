@@ -2,8 +2,8 @@ import { strToU8, zipSync } from "fflate";
 
 import type { DateOrder } from "@/core/imports/files/dates";
 import type { BinaryFile } from "@/core/imports/files/zip-archive";
+import type { PickedFile } from "@/core/imports/picked-file";
 import { type ParsedImport, readImport } from "@/core/imports/read-import";
-import type { PickedFile } from "@/lib/services";
 
 export function yieldControl(): Promise<void> {
   return Promise.resolve();

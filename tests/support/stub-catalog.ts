@@ -1,3 +1,5 @@
+import { type FetchQueryOptions, QueryClient } from "@tanstack/react-query";
+
 import { type CatalogClient, createCatalogClient } from "@/catalog/catalog-client";
 
 interface StubCatalog {
@@ -26,4 +28,9 @@ export function createStubCatalog(
 /** Returns a real client that receives `body` for every request. */
 export function createJsonCatalog(body: object): StubCatalog {
   return createStubCatalog(() => Response.json(body));
+}
+
+/** Runs a query once, without a stored cache. */
+export function runQuery<Data>(options: FetchQueryOptions<Data>): Promise<Data> {
+  return new QueryClient().fetchQuery({ ...options, gcTime: 0 });
 }

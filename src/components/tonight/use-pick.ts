@@ -1,7 +1,7 @@
 import { useAtomValue, useStore } from "jotai";
 
 import type { Timestamp } from "@/core/dates/calendar-date";
-import { getAvailability } from "@/core/recommendations/my-services";
+import { getStreamingAvailability } from "@/core/recommendations/my-services";
 import type { TonightCandidate } from "@/core/recommendations/tonight-candidates";
 import { useOpenTitle } from "@/hooks/use-open-title";
 import { openInAppBrowser } from "@/lib/external-links";
@@ -35,7 +35,7 @@ export function usePick({ pick, now }: PickProps): PickPresentation {
   const store = useStore();
   const settings = useAtomValue(settingsAtom);
   const openTitle = useOpenTitle();
-  const availability = getAvailability(metadata, settings);
+  const availability = getStreamingAvailability(metadata, settings);
   const offersLink = availability.kind === "unknown" ? null : metadata?.streaming?.link;
   const title = { ...item, backdropPath: metadata?.backdropPath };
   const openDetail = (): void => openTitle(title);

@@ -31,7 +31,7 @@ describe("getSeasonsToRequest", () => {
     ]);
   });
 
-  it("keeps room for a new season when too many seasons can have changed", () => {
+  it("still requests a new season when too many seasons can have changed", () => {
     const seasons = [1, 2, 3, 4, 5].map((season) => createDatedSeason(season, [null]));
     expect(getSeasonsToRequest(seasons, FETCHED_AT, 3)).toEqual([4, 5, 6]);
   });

@@ -11,7 +11,7 @@ import type { Season } from "./episode-list";
 /** TMDB's editors still correct names, dates and runtimes for this long after an episode airs. */
 const CORRECTION_PERIOD_MS = 30 * DAY_MS;
 
-/** Every request has room for the latest stored season and the one after it. */
+/** Every request includes the latest stored season and the one after it. */
 const MIN_LATEST_SEASON_COUNT = 2;
 
 /**

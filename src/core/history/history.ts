@@ -2,14 +2,14 @@ import { groupBy, takeWhile } from "es-toolkit";
 
 import type { CalendarDate, Timestamp } from "@/core/dates/calendar-date";
 import { getWatchDate, getWatchTimestamp, type WatchTime } from "@/core/dates/watch-time";
-import { compareEpisodes, type EpisodeRef } from "@/core/episodes/episode";
-import type { ResolvedMark } from "@/core/episodes/marked-episodes";
+import { compareEpisodes } from "@/core/episodes/episode";
+import { renumberMark, type ResolvedMark } from "@/core/episodes/marked-episodes";
 import type { LibraryItem } from "@/core/library/library-item";
 
 import { getWatchMonth, type WatchedTitle } from "./watch-totals";
 
 /** One title in one month. History loads these in order, so that it reads few shows' marks. */
-export interface TitleMonth {
+interface TitleMonth {
   item: LibraryItem;
   month: string | null;
 }
@@ -43,11 +43,6 @@ export function takeWholeMonths(titleMonths: TitleMonth[], count: number): Title
   return takeWhile(titleMonths, ({ month }) => month !== null && month >= lastMonth);
 }
 
-/** TMDB can renumber an episode after it was marked. */
-export function getCurrentNumbers({ mark, episode }: ResolvedMark): EpisodeRef {
-  return episode ?? mark;
-}
-
 function createEntry(
   item: LibraryItem,
   watchedAt: WatchTime | null,
@@ -60,16 +55,17 @@ function createEntry(
 function isContinuation(entry: HistoryEntry, resolvedMark: ResolvedMark): boolean {
   const { watchedAt } = resolvedMark.mark;
   const lastMark = entry.marks.at(-1);
-  if (!lastMark || entry.date !== (watchedAt === null ? null : getWatchDate(watchedAt)))
+  if (!lastMark || entry.date !== (watchedAt === null ? null : getWatchDate(watchedAt))) {
     return false;
-  const [last, next] = [getCurrentNumbers(lastMark), getCurrentNumbers(resolvedMark)];
+  }
+  const [last, next] = [renumberMark(lastMark), renumberMark(resolvedMark)];
   return next.season === last.season && next.episode === last.episode + 1;
 }
 
 /** Returns the later episodes' entries first. */
 function groupEpisodes(item: LibraryItem, resolvedMarks: ResolvedMark[]): HistoryEntry[] {
   const orderedMarks = [...resolvedMarks].sort((first, second) =>
-    compareEpisodes(getCurrentNumbers(first), getCurrentNumbers(second)),
+    compareEpisodes(renumberMark(first), renumberMark(second)),
   );
   const entries: HistoryEntry[] = [];
   for (const resolvedMark of orderedMarks) {

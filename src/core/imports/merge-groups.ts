@@ -71,8 +71,9 @@ export async function mergeGroups(
       matchedRows,
       ({ row }) => isStarted || row.kind !== "stopped",
     );
-    for (const { row } of stoppedRows)
+    for (const { row } of stoppedRows) {
       skippedRows.push(skipRow(row, { code: "stoppedBeforeStart" }));
+    }
     if (rows.length > 0) library.items.push(mergeRows(title, rows, now));
   }
 

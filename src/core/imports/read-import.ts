@@ -46,7 +46,7 @@ interface ParsedFile {
   exportedLibrary?: ImportedLibrary;
 }
 
-async function parseJsonText(
+async function parseJsonFile(
   text: string,
   fileName: string,
   yieldControl: YieldControl,
@@ -69,8 +69,9 @@ async function parseFile(
   const text = new TextDecoder().decode(file.bytes);
   await yieldControl();
   if (!/\S/.test(text)) throw new UnreadableFileError({ code: "emptyFile", fileName });
-  if (/\.json$/i.test(fileName) || /^\s*[[{]/.test(text))
-    return parseJsonText(text, fileName, yieldControl);
+  if (/\.json$/i.test(fileName) || /^\s*[[{]/.test(text)) {
+    return parseJsonFile(text, fileName, yieldControl);
+  }
 
   const csvText = normalizeCsvText(text);
   const layout = findCsvLayout(csvText, fileName, CSV_FORMATS);
@@ -84,8 +85,9 @@ function combineFiles(files: ParsedFile[], fileProblems: FileProblem[]): ParsedI
     throw new ImportError({ code: "exportNotAlone", fileName: exportFile.fileName });
   }
   const rows = files.flatMap((file) => file.rows);
-  if (rows.length === 0 && !exportFile)
+  if (rows.length === 0 && !exportFile) {
     throw new ImportError(fileProblems[0] ?? { code: "noRows" });
+  }
   return {
     sources: [...new Set(files.map((file) => file.source))],
     rows: rows.filter((row) => row.kind !== "skipped"),

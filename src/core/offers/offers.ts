@@ -1,8 +1,11 @@
-export interface Provider {
-  id: number;
-  name: string;
-  logoPath: string | null;
-}
+import { z } from "zod";
+
+export const providerSchema = z.object({
+  id: z.number(),
+  name: z.string(),
+  logoPath: z.string().nullable(),
+});
+export type Provider = z.infer<typeof providerSchema>;
 
 /** Where one title can be watched in one region. TMDB gives a single `link` for all providers. */
 export interface Offers {

@@ -2,7 +2,7 @@ import type { Provider } from "@/core/offers/offers";
 import type { TitleMetadata } from "@/core/titles/title-metadata";
 
 import { createMetadata } from "../../../tests/support/recommendation-fixtures";
-import { getAvailability } from "./my-services";
+import { getStreamingAvailability } from "./my-services";
 
 const NETFLIX = { id: 8, name: "Netflix", logoPath: null };
 const MUBI = { id: 11, name: "MUBI", logoPath: null };
@@ -12,33 +12,33 @@ function createStreamingMetadata(providers: Provider[], region = "GB"): TitleMet
   return createMetadata({ streaming: { region, providers, link: null } });
 }
 
-describe("getAvailability", () => {
+describe("getStreamingAvailability", () => {
   it("names the user's service before any other", () => {
-    expect(getAvailability(createStreamingMetadata([MUBI, NETFLIX]), SETTINGS)).toEqual({
+    expect(getStreamingAvailability(createStreamingMetadata([MUBI, NETFLIX]), SETTINGS)).toEqual({
       kind: "myService",
       provider: NETFLIX,
     });
   });
 
   it("names another service if none of the user's has the title", () => {
-    expect(getAvailability(createStreamingMetadata([MUBI]), SETTINGS)).toEqual({
+    expect(getStreamingAvailability(createStreamingMetadata([MUBI]), SETTINGS)).toEqual({
       kind: "otherService",
       provider: MUBI,
     });
   });
 
   it("reports a title without subscription offers as not streaming", () => {
-    expect(getAvailability(createStreamingMetadata([]), SETTINGS)).toEqual({
+    expect(getStreamingAvailability(createStreamingMetadata([]), SETTINGS)).toEqual({
       kind: "notStreaming",
     });
   });
 
   it("reports unknown until the offers have loaded", () => {
-    expect(getAvailability(null, SETTINGS)).toEqual({ kind: "unknown" });
+    expect(getStreamingAvailability(null, SETTINGS)).toEqual({ kind: "unknown" });
   });
 
   it("reports unknown if the offers belong to another region", () => {
-    expect(getAvailability(createStreamingMetadata([NETFLIX], "US"), SETTINGS)).toEqual({
+    expect(getStreamingAvailability(createStreamingMetadata([NETFLIX], "US"), SETTINGS)).toEqual({
       kind: "unknown",
     });
   });

@@ -10,7 +10,7 @@ export type Availability =
   | { kind: "notStreaming" | "unknown" };
 
 /** Offers that were loaded for another region count as unknown. */
-export function getAvailability(
+export function getStreamingAvailability(
   metadata: TitleMetadata | null,
   { region, providerIds }: ServiceSettings,
 ): Availability {
@@ -23,5 +23,5 @@ export function getAvailability(
 
 /** True if the title is known to stream on one of the user's services. */
 export function isOnServices(metadata: TitleMetadata | null, settings: ServiceSettings): boolean {
-  return getAvailability(metadata, settings).kind === "myService";
+  return getStreamingAvailability(metadata, settings).kind === "myService";
 }

@@ -64,7 +64,7 @@ export const syncRecordSchema = z.compile(
 /** The unit of storage, sync and conflict resolution. */
 export type SyncRecord = z.infer<typeof syncRecordSchema>;
 
-export type RecordType = SyncRecord["recordType"];
+type RecordType = SyncRecord["recordType"];
 
 export type LiveRecord<Type extends RecordType> = Extract<
   SyncRecord,

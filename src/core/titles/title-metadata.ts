@@ -1,10 +1,6 @@
 import { z } from "zod";
 
-const providerSchema = z.object({
-  id: z.number(),
-  name: z.string(),
-  logoPath: z.string().nullable(),
-});
+import { providerSchema } from "@/core/offers/offers";
 
 export const titleMetadataSchema = z.object({
   /** A movie's length, or the typical length of a show's episode. */

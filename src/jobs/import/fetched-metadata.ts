@@ -9,7 +9,7 @@ import { createYieldControl } from "./yield-control";
 
 const UPDATES_PER_WRITE = 25;
 
-/** Metadata that came with look-ups. Saving it spares the metadata job a request per title. */
+/** Metadata that came with look-ups. Saving it avoids one request of the metadata job per title. */
 const fetchedMetadataAtom = atomWithLazy(() => new Map<TitleKey, MetadataUpdate>());
 
 export function retainFetchedMetadata(store: AppStore, update: MetadataUpdate): void {

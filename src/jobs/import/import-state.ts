@@ -2,6 +2,7 @@ import { atom } from "jotai/vanilla";
 
 import type { ImportProblem } from "@/core/imports/import-error";
 import type { ImportPlan } from "@/core/imports/import-plan";
+import type { PickedFile } from "@/core/imports/picked-file";
 import type { ParsedImport } from "@/core/imports/read-import";
 import type { TitleSnapshot } from "@/core/titles/title";
 import type { AppStore } from "@/store/app-store";
@@ -10,12 +11,6 @@ import { discardFetchedMetadata } from "./fetched-metadata";
 import type { ImportContext, StepContext } from "./import-context";
 import type { ImportPreview } from "./import-preview";
 import type { ImportResult } from "./write-import";
-
-export interface ChosenFile {
-  name: string;
-  sizeBytes: number;
-  readBytes: () => Promise<Uint8Array>;
-}
 
 export interface WorkingState {
   step: "working";
@@ -30,7 +25,7 @@ export interface WorkingState {
 export interface RejectedState {
   step: "rejected";
   problem: ImportProblem;
-  files: ChosenFile[];
+  files: PickedFile[];
 }
 
 export interface BlockedState {

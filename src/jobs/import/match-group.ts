@@ -57,8 +57,9 @@ async function matchTitle(context: StepContext, source: SourceTitle): Promise<Ti
 async function addEpisodeMatches(context: StepContext, group: MatchedGroup): Promise<MatchedGroup> {
   const { match, rows } = group;
   const sources = rows.flatMap((row) => row.episode ?? []);
-  if (match.status !== "matched" || match.title.mediaType !== "tv" || sources.length === 0)
+  if (match.status !== "matched" || match.title.mediaType !== "tv" || sources.length === 0) {
     return group;
+  }
 
   const show = await lookUpShow(context, match.title.tmdbId);
   const episodeMatches = await matchEpisodes(sources, show?.episodes ?? [], async (tvdbId) => {

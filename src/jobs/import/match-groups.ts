@@ -22,8 +22,9 @@ export function matchGroups(
   let consecutiveFailureCount = 0;
 
   async function matchQueuedGroup(group: RowGroup): Promise<MatchedGroup> {
-    if (consecutiveFailureCount >= MAX_CONSECUTIVE_FAILURE_COUNT)
+    if (consecutiveFailureCount >= MAX_CONSECUTIVE_FAILURE_COUNT) {
       return { ...group, match: { status: "failed" } };
+    }
     // Cached look-ups resolve without reaching the event loop.
     await yieldControl();
     const matchedGroup = await matchGroup(context, group);

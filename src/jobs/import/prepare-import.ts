@@ -4,6 +4,7 @@ import { partition, sumBy } from "es-toolkit";
 import type { DateOrder } from "@/core/imports/files/dates";
 import { assertSizeLimit, ImportError } from "@/core/imports/import-error";
 import { groupRows, type MatchedGroup, type RowGroup } from "@/core/imports/matching/row-group";
+import type { PickedFile } from "@/core/imports/picked-file";
 import { type ParsedImport, readImport } from "@/core/imports/read-import";
 import type { TitleSnapshot } from "@/core/titles/title";
 import { waitForCompletePull } from "@/sync/sync-actions";
@@ -11,7 +12,6 @@ import { waitForCompletePull } from "@/sync/sync-actions";
 import type { ImportContext, StepContext } from "./import-context";
 import { createPreview, type ImportDraft, type ImportPreview } from "./import-preview";
 import {
-  type ChosenFile,
   type ImportState,
   INITIAL_IMPORT_STATE,
   POSTER_TITLE_COUNT,
@@ -47,8 +47,9 @@ function matchWithProgress(
   if (groups.length > 0) reportProgress();
   return matchGroups(context, groups, ({ match }) => {
     completedCount += 1;
-    if (match.status === "matched" && titles.length < POSTER_TITLE_COUNT)
+    if (match.status === "matched" && titles.length < POSTER_TITLE_COUNT) {
       titles = [...titles, match.title];
+    }
     reportProgress();
   });
 }
@@ -65,8 +66,9 @@ async function matchRows(context: StepContext, parsed: ParsedImport): Promise<Im
 
 /** Pulls first, so that the import sees the ratings and lists that it must not overwrite. */
 async function pullAndMatchRows(context: StepContext, parsed: ParsedImport): Promise<ImportState> {
-  if (parsed.rows.length > 0 && !onlineManager.isOnline())
+  if (parsed.rows.length > 0 && !onlineManager.isOnline()) {
     return { step: "blocked", cause: "offline", parsed };
+  }
   setStepState(context, {
     step: "working",
     activity: "syncing",
@@ -79,7 +81,7 @@ async function pullAndMatchRows(context: StepContext, parsed: ParsedImport): Pro
 /** Reads and matches `files`, and ends at the preview. It writes nothing to the library. */
 export function startImport(
   importContext: ImportContext,
-  files: ChosenFile[],
+  files: PickedFile[],
   dateOrder?: DateOrder,
 ): Promise<void> {
   return runStep(importContext, async (context) => {

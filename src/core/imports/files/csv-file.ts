@@ -24,7 +24,6 @@ interface DataRow {
 }
 
 const CHUNK_LENGTH = 64_000;
-const TITLE_COLUMNS = ["Name", "Title", "series_name", "movie_name", "tv_show_name"];
 
 /** Returns the rows below the header that are not blank. */
 function readDataRows(file: CsvFile, yieldControl: YieldControl): Promise<DataRow[]> {
@@ -44,8 +43,9 @@ function readDataRows(file: CsvFile, yieldControl: YieldControl): Promise<DataRo
         const isBlank = cells.every((cell) => cell.trim() === "");
         if (rowNumber > headerIndex + 1 && !isBlank) rows.push({ rowNumber, cells });
       }
-      if (rows.length > MAX_IMPORT_ROW_COUNT)
+      if (rows.length > MAX_IMPORT_ROW_COUNT) {
         return reject(new ImportError({ code: "tooManyRows" }));
+      }
       yieldControl().then(() => parser.resume(), reject);
     }
 
@@ -80,7 +80,7 @@ function parseRow({ cells, rowNumber }: DataRow, file: CsvFile, parseDate: DateP
   const { fileName, format, columnCount, getColumnIndex } = file;
   const record = new CsvRecord(cells, getColumnIndex, parseDate);
   const getName = (): string =>
-    TITLE_COLUMNS.map((column) => record.getText(column)).find(Boolean) ?? "";
+    format.titleColumns.map((column) => record.getText(column)).find(Boolean) ?? "";
 
   if (cells.slice(columnCount).some((cell) => cell.trim() !== "")) {
     return { ...skipContent(getName(), { code: "extraCells" }), fileName, rowNumber };

@@ -15,6 +15,8 @@ export interface CsvFormat {
   distinctiveColumn?: string;
   /** For columns that unrelated files of the same export also have. */
   fileNamePattern?: RegExp;
+  /** The first of these that has a value names a row that cannot be parsed. */
+  titleColumns: string[];
   dateColumns: string[];
   parseRecord: (record: CsvRecord, fileName: string) => RowContent | SkippedContent;
 }

@@ -1,4 +1,5 @@
 import { parse } from "date-fns/parse";
+import { memoize } from "es-toolkit";
 
 import { type CalendarDate, toCalendarDate } from "@/core/dates/calendar-date";
 import { DAY_MS, SECOND_MS } from "@/core/dates/durations";
@@ -88,7 +89,7 @@ function parseInstant(date: CalendarDate, timeMatch: RegExpExecArray): number {
 /** Creates the parser for one file. Without `order`, a date such as 01/02/2024 is ambiguous. */
 export function createDateParser(order?: DateOrder): DateParser {
   // A history repeats few distinct days, and trying formats is the slowest step of a row.
-  const possibleDatesByText = new Map<string, CalendarDate[]>();
+  const getPossibleDates = memoize((dateText: string) => listPossibleDates(dateText, order));
 
   return (sourceText) => {
     const text = SPREADSHEET_SERIAL.test(sourceText) ? formatSerialAsIso(sourceText) : sourceText;
@@ -96,8 +97,7 @@ export function createDateParser(order?: DateOrder): DateParser {
 
     const timeMatch = TIME_OF_DAY.exec(text);
     const dateText = timeMatch ? text.replace(timeMatch[0], " ").replace(/ +/g, " ").trim() : text;
-    const possibleDates = possibleDatesByText.get(dateText) ?? listPossibleDates(dateText, order);
-    possibleDatesByText.set(dateText, possibleDates);
+    const possibleDates = getPossibleDates(dateText);
 
     const [date] = possibleDates;
     if (date === undefined) return { status: "invalid" };

@@ -1,7 +1,7 @@
 import type { SourceTitle } from "@/core/imports/import-row";
 import type { TitleSearchResult } from "@/core/titles/search-result";
 
-import { chooseCandidate, filterCandidates, normalizeTitle, type TitleMatch } from "./title-match";
+import { chooseCandidate, filterCandidates, type TitleMatch } from "./title-match";
 
 const NOMADLAND = { name: "Nomadland", year: 2020 };
 
@@ -31,7 +31,7 @@ test.each([
   ["Fast & Furious", "Fast and Furious"],
   ["WALL·E", "WALL-E"],
 ])("treats %s and %s as equal", (first, second) => {
-  expect(normalizeTitle(first)).toBe(normalizeTitle(second));
+  expect(matchTitle({ name: first }, { title: second }).status).toBe("matched");
 });
 
 test.each([
@@ -40,7 +40,7 @@ test.each([
   ["Arrival", "The Arrival"],
   ["$", "+"],
 ])("distinguishes %s from %s", (first, second) => {
-  expect(normalizeTitle(first)).not.toBe(normalizeTitle(second));
+  expect(matchTitle({ name: first }, { title: second }).status).toBe("unmatched");
 });
 
 test("matches a year that differs by one", () => {

@@ -1,6 +1,7 @@
-import { deburr, uniqBy } from "es-toolkit";
+import { uniqBy } from "es-toolkit";
 
 import type { SourceTitle } from "@/core/imports/import-row";
+import { foldText } from "@/core/text/search-text";
 import type { TitleSearchResult } from "@/core/titles/search-result";
 import { getTitleKey, type TitleSnapshot, toTitleSnapshot } from "@/core/titles/title";
 
@@ -21,8 +22,8 @@ export type TitleMatch =
 const NON_WORD_CHARACTERS = /[^a-z0-9\u00c0-\u1fff\u3040-\ufffd]|[×÷ʼ・]/g;
 
 /** Removes the differences between two spellings of a title: case, accents and punctuation. */
-export function normalizeTitle(title: string): string {
-  const foldedTitle = deburr(title.normalize("NFKC")).toLowerCase().replaceAll("&", "and");
+function normalizeTitle(title: string): string {
+  const foldedTitle = foldText(title.normalize("NFKC")).replaceAll("&", "and");
   return foldedTitle.replace(NON_WORD_CHARACTERS, "") || foldedTitle;
 }
 
@@ -43,8 +44,9 @@ export function filterCandidates(
   const name = normalizeTitle(source.name);
   return uniqBy(results, getTitleKey).filter(({ mediaType, releaseYear, title, originalTitle }) => {
     if (source.mediaType && source.mediaType !== mediaType) return false;
-    if (source.year && (releaseYear === null || Math.abs(releaseYear - source.year) > 1))
+    if (source.year && (releaseYear === null || Math.abs(releaseYear - source.year) > 1)) {
       return false;
+    }
     return normalizeTitle(title) === name || normalizeTitle(originalTitle ?? "") === name;
   });
 }

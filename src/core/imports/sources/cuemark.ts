@@ -26,8 +26,9 @@ export async function parseCuemarkExport(
   fileName: string,
   yieldControl: YieldControl,
 ): Promise<ImportedLibrary> {
-  if (json.version > EXPORT_VERSION)
+  if (json.version > EXPORT_VERSION) {
     throw new UnreadableFileError({ code: "newerExport", fileName });
+  }
 
   function validateValue<Value>(schema: z.ZodType<Value>, value: unknown, prefix = ""): Value {
     const result = schema.safeParse(value);

@@ -31,6 +31,7 @@ export const IMDB_FORMATS: CsvFormat[] = ["Your Rating", "You rated", "Position"
   source: "imdb",
   requiredColumns: ["Const", column],
   distinctiveColumn: "IMDb Rating",
+  titleColumns: ["Title"],
   dateColumns: ["Date Rated", "Created", "Modified", "Release Date"],
   parseRecord,
 }));

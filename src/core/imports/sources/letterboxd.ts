@@ -37,6 +37,7 @@ export const LETTERBOXD_FORMAT: CsvFormat = {
   source: "letterboxd",
   requiredColumns: ["Name", "Year"],
   distinctiveColumn: "Letterboxd URI",
+  titleColumns: ["Name"],
   dateColumns: ["Date", "Watched Date"],
   parseRecord,
 };

@@ -41,8 +41,9 @@ function parseEpisodeRecord(record: CsvRecord): RowContent | SkippedContent {
     episode: getInteger(record, "ep_no", "episode_number"),
     tvdbId: getInteger(record, "ep_id", "episode_id"),
   };
-  if (!show.name && !show.tvdbId && !episode.tvdbId)
+  if (!show.name && !show.tvdbId && !episode.tvdbId) {
     return skipContent("", { code: "missingTitle" });
+  }
   const title = show.tvdbId ? show : { ...show, tvdbEpisodeId: episode.tvdbId };
   return { kind: "episode", title, episode, watchedAt: record.getTime("created_at") };
 }
@@ -102,4 +103,9 @@ export const TV_TIME_FORMATS: CsvFormat[] = [
     parseRecord: parseShowRecord,
     fileNamePattern: /user_tv_show_data/i,
   },
-].map((format) => ({ ...format, source: "tvTime", dateColumns: ["created_at", "release_date"] }));
+].map((format) => ({
+  ...format,
+  source: "tvTime",
+  titleColumns: ["series_name", "movie_name", "tv_show_name"],
+  dateColumns: ["created_at", "release_date"],
+}));

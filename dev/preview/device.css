@@ -19,6 +19,24 @@ body > div[style*="safe-area-inset-top"] {
   padding: var(--safe-area-top) 0 var(--safe-area-bottom) !important;
 }
 
+/*
+ * The content insets that iOS gives a vertical scroll view. "1rnoaur" is react-native-web's class
+ * name hash for `overflow-y: auto`, which the wrapper of a RefreshControl has too.
+ */
+[class*="1rnoaur"]:not(:has(> [class*="1rnoaur"])) {
+  scroll-timeline: --screen;
+
+  &::before {
+    content: "";
+    flex: 0 0 var(--top-inset, 0px);
+  }
+
+  &::after {
+    content: "";
+    flex: 0 0 var(--bottom-inset, 0px);
+  }
+}
+
 .status-bar {
   position: fixed;
   inset: 0 0 auto;

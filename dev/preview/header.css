@@ -130,23 +130,12 @@
 /*
  * As on iOS, the large title takes its height from the top inset of the screen's scroll view and
  * collapses with it. Without scroll-driven animations, it stays in the flow.
- * "1rnoaur" is react-native-web's class name hash for `overflow-y: auto`.
  */
 @supports (timeline-scope: --screen) {
   /* The screen. Descendant selectors on `:has` would restyle every row while a list scrolls. */
   div:has(> div > [data-large-title="true"]) {
     --top-inset: var(--large-title-height);
     timeline-scope: --screen;
-  }
-
-  [class*="1rnoaur"] {
-    scroll-timeline: --screen;
-
-    &::before {
-      content: "";
-      flex: none;
-      height: var(--top-inset, 0);
-    }
   }
 
   .header[data-large-title="true"] {

@@ -43,16 +43,7 @@
   }
 }
 
-/*
- * The bottom inset that iOS gives a scroll view under the tab bar.
- * "1rnoaur" is react-native-web's class name hash for `overflow-y: auto`.
- */
-[role="tabpanel"] [class*="1rnoaur"]::after {
-  content: "";
-  flex: none;
-  height: 83px;
-}
-
 [role="tabpanel"] {
+  --bottom-inset: 83px;
   outline: none;
 }

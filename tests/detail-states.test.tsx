@@ -4,8 +4,8 @@ import { addTitle } from "@/store/library-actions";
 
 import { advanceTime } from "./support/clock";
 import { pressButton } from "./support/interactions";
-import { createTitle } from "./support/recommendation-fixtures";
 import { renderApp } from "./support/render-app";
+import { createTitle } from "./support/title-fixtures";
 
 describe.each([
   ["Title Detail", "/title/movie/329865", "Where to watch"],

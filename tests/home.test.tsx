@@ -15,8 +15,8 @@ import {
   setAppState,
   typeInSearchBar,
 } from "./support/interactions";
-import { createTitle } from "./support/recommendation-fixtures";
 import { renderApp } from "./support/render-app";
+import { createTitle } from "./support/title-fixtures";
 
 const LIBRARY = [{ name: "Arrival", userRating: 9 }];
 const ARRIVAL_ID = 329865;

@@ -4,8 +4,8 @@ import { addTitle } from "@/store/library-actions";
 
 import type { NamedEntry } from "../dev/libraries/named-entries";
 import { goBack, navigateTo, pressButton } from "./support/interactions";
-import { createTitle } from "./support/recommendation-fixtures";
 import { renderApp } from "./support/render-app";
+import { createTitle } from "./support/title-fixtures";
 
 const ARRIVAL: NamedEntry = { name: "Arrival", list: "watched", userRating: 9, daysAgo: 1 };
 const SEVERANCE: NamedEntry = { name: "Severance", list: "watched", markCount: 12, daysAgo: 3 };

@@ -3,10 +3,10 @@ import { listEpisodes } from "@/core/episodes/episode-list";
 import { saveTitleMetadata } from "@/store/save-title-metadata";
 
 import { createCatalogStandIn } from "../../dev/catalog/catalog-stand-in";
-import { createItem } from "../../tests/support/recommendation-fixtures";
 import { ARRIVAL, DARK } from "../../tests/support/record-fixtures";
 import { createStubCatalog } from "../../tests/support/stub-catalog";
 import { TestDevice } from "../../tests/support/test-device";
+import { createItem } from "../../tests/support/title-fixtures";
 import { fetchItemMetadata, fetchShowMetadata } from "./fetch-title-metadata";
 
 const ONE_PIECE_ID = 37854;
@@ -28,28 +28,28 @@ function createFixture(failingResource = "") {
 }
 
 describe("fetchShowMetadata", () => {
-  it("loads a show and all of its episodes in one request", async () => {
+  test("loads a show and all of its episodes in one request", async () => {
     const { store, client, requests } = createFixture();
     const { episodeList } = await fetchShowMetadata(store, client, DARK.tmdbId);
     expect(episodeList.seasons.map(({ episodes }) => episodes?.length)).toEqual([10, 8, 8]);
     expect(requests).toHaveLength(1);
   });
 
-  it("loads the seasons that exceed TMDB's append limit in a second request", async () => {
+  test("loads the seasons that exceed TMDB's append limit in a second request", async () => {
     const { store, client, requests } = createFixture();
     const { episodeList } = await fetchShowMetadata(store, client, ONE_PIECE_ID);
     expect(listEpisodes(episodeList)).toHaveLength(1155);
     expect(requests).toHaveLength(2);
   });
 
-  it("reports the seasons of a failed second request as missing", async () => {
+  test("reports the seasons of a failed second request as missing", async () => {
     const { store, client } = createFixture("season/22");
     const { episodeList } = await fetchShowMetadata(store, client, ONE_PIECE_ID);
     const missingSeasons = episodeList.seasons.filter(({ episodes }) => episodes === null);
     expect(missingSeasons.map(({ season }) => season)).toEqual([19, 20, 21, 22]);
   });
 
-  it("does not request finished seasons again", async () => {
+  test("does not request finished seasons again", async () => {
     const { store, client, requests } = createFixture();
     saveTitleMetadata(store, [await fetchShowMetadata(store, client, DARK.tmdbId)]);
     await fetchShowMetadata(store, client, DARK.tmdbId);
@@ -60,7 +60,7 @@ describe("fetchShowMetadata", () => {
     ]);
   });
 
-  it("requests every season again in the next quarter", async () => {
+  test("requests every season again in the next quarter", async () => {
     const { device, store, client, requests } = createFixture();
     saveTitleMetadata(store, [await fetchShowMetadata(store, client, ONE_PIECE_ID)]);
     device.now += 92 * DAY_MS;
@@ -70,7 +70,7 @@ describe("fetchShowMetadata", () => {
     );
   });
 
-  it("adds a new season to the stored ones with one request", async () => {
+  test("adds a new season to the stored ones with one request", async () => {
     const { store, standIn, client, requests } = createFixture();
     saveTitleMetadata(store, [await fetchShowMetadata(store, client, DARK.tmdbId)]);
     standIn.addAiredSeason(DARK.tmdbId);
@@ -81,7 +81,7 @@ describe("fetchShowMetadata", () => {
 });
 
 describe("fetchItemMetadata", () => {
-  it("includes the offers of a Watchlist movie", async () => {
+  test("includes the offers of a Watchlist movie", async () => {
     const { store, client } = createFixture();
     const { metadata } = await fetchItemMetadata(
       store,
@@ -91,13 +91,13 @@ describe("fetchItemMetadata", () => {
     expect(metadata).toMatchObject({ runtimeMinutes: 116, streaming: { region: "US" } });
   });
 
-  it("omits the offers of a Watched movie", async () => {
+  test("omits the offers of a Watched movie", async () => {
     const { store, client } = createFixture();
     const { metadata } = await fetchItemMetadata(store, client, createItem(ARRIVAL.tmdbId));
     expect(metadata).toMatchObject({ runtimeMinutes: 116, streaming: null });
   });
 
-  it("returns empty metadata for a title that TMDB has deleted", async () => {
+  test("returns empty metadata for a title that TMDB has deleted", async () => {
     const { store, client } = createFixture();
     const { metadata } = await fetchItemMetadata(store, client, createItem(404_404_404));
     expect(metadata).toMatchObject({ runtimeMinutes: null, genreIds: [] });

@@ -8,10 +8,10 @@ import { showProgressAtom } from "@/store/show-progress-atoms";
 import { titleMetadataAtom, titleMetadataLookupAtom } from "@/store/title-metadata-atoms";
 
 import { type CatalogStandIn, createCatalogStandIn } from "../../dev/catalog/catalog-stand-in";
-import { createTitle } from "../../tests/support/recommendation-fixtures";
 import { ARRIVAL, DARK } from "../../tests/support/record-fixtures";
 import { createStubCatalog } from "../../tests/support/stub-catalog";
 import { TestDevice } from "../../tests/support/test-device";
+import { createTitle } from "../../tests/support/title-fixtures";
 import { startMetadataJob } from "./metadata-job";
 
 const GENERATED_MOVIES = range(160).map((index) => createTitle(9_000_000 + index));
@@ -48,19 +48,19 @@ async function runJob(durationMs = 2 * SECOND_MS): Promise<void> {
   await jest.advanceTimersByTimeAsync(durationMs);
 }
 
-it("loads the episode list of an added show", async () => {
+test("loads the episode list of an added show", async () => {
   addTitle(device.store, DARK, "watchlist");
   await runJob();
   expect(device.store.get(showProgressAtom(DARK.tmdbId)).totalAired).toBe(26);
 });
 
-it("requests a title once while its metadata is current", async () => {
+test("requests a title once while its metadata is current", async () => {
   addTitle(device.store, ARRIVAL, "watchlist");
   await runJob(60 * MINUTE_MS);
   expect(catalog.requests).toHaveLength(1);
 });
 
-it("finds a new season without the show being opened", async () => {
+test("finds a new season without the show being opened", async () => {
   addTitle(device.store, DARK, "watched");
   await runJob();
   device.now += 30 * DAY_MS;
@@ -69,7 +69,7 @@ it("finds a new season without the show being opened", async () => {
   expect(device.store.get(showProgressAtom(DARK.tmdbId)).knownSeasonCount).toBe(4);
 });
 
-it("refreshes offers when the region changes", async () => {
+test("refreshes offers when the region changes", async () => {
   addTitle(device.store, ARRIVAL, "watchlist");
   await runJob();
   updateSettings(device.store, { region: "GB" });
@@ -77,35 +77,35 @@ it("refreshes offers when the region changes", async () => {
   expect(getMetadata(ARRIVAL)?.streaming?.region).toBe("GB");
 });
 
-it("fills the other titles when one fails", async () => {
+test("fills the other titles when one fails", async () => {
   failingPath = "/3/tv/70523";
   addTitles(device.store, [DARK, ARRIVAL], "watchlist");
   await runJob();
   expect(getMetadata(ARRIVAL)?.runtimeMinutes).toBe(116);
 });
 
-it("retries a failed title after 15 minutes", async () => {
+test("retries a failed title after 15 minutes", async () => {
   failingPath = "/3/movie/329865";
   addTitle(device.store, ARRIVAL, "watchlist");
   await runJob(16 * MINUTE_MS);
   expect(catalog.requests).toHaveLength(2);
 });
 
-it("sends one batch a minute during an outage", async () => {
+test("sends one batch a minute during an outage", async () => {
   standIn.setFault("server-error");
   addTitles(device.store, GENERATED_MOVIES, "watched");
   await runJob(MINUTE_MS);
   expect(catalog.requests).toHaveLength(16);
 });
 
-it("sends one batch a minute while storage is full", async () => {
+test("sends one batch a minute while storage is full", async () => {
   addTitles(device.store, GENERATED_MOVIES, "watched");
   device.failWritesAfter(0);
   await runJob(MINUTE_MS);
   expect(catalog.requests).toHaveLength(16);
 });
 
-it("notifies subscribers once per batch of 16 titles", async () => {
+test("notifies subscribers once per batch of 16 titles", async () => {
   const listener = jest.fn();
   device.store.sub(titleMetadataLookupAtom, listener);
   addTitles(device.store, GENERATED_MOVIES, "watched");
@@ -113,14 +113,14 @@ it("notifies subscribers once per batch of 16 titles", async () => {
   expect(listener).toHaveBeenCalledTimes(10);
 });
 
-it("sends nothing after it is stopped", async () => {
+test("sends nothing after it is stopped", async () => {
   addTitle(device.store, ARRIVAL, "watchlist");
   stopJob();
   await runJob();
   expect(catalog.requests).toEqual([]);
 });
 
-it("saves nothing for a title that is removed during its request", async () => {
+test("saves nothing for a title that is removed during its request", async () => {
   standIn.setFault("late");
   addTitle(device.store, ARRIVAL, "watchlist");
   await runJob(SECOND_MS);
@@ -143,18 +143,18 @@ describe("when it starts after a show was removed", () => {
     stopJob = startMetadataJob(device.store, catalog.client);
   }
 
-  it("removes the show's metadata and episode list", () => {
+  test("removes the show's metadata and episode list", () => {
     restartJobAfter(DAY_MS);
     expect(device.openStorage("library-metadata").getAllKeys()).toEqual(["movie-329865"]);
   });
 
-  it("removes the progress that was computed from that list", () => {
+  test("removes the progress that was computed from that list", () => {
     restartJobAfter(DAY_MS);
     addTitle(device.store, DARK, "watchlist");
     expect(device.store.get(showProgressAtom(DARK.tmdbId)).totalAired).toBeNull();
   });
 
-  it("keeps a list that was fetched within a day, which a screen may be showing", () => {
+  test("keeps a list that was fetched within a day, which a screen may be showing", () => {
     restartJobAfter(MINUTE_MS);
     expect(device.openStorage("library-metadata").getAllKeys()).toContain("tv-70523/episodes");
   });

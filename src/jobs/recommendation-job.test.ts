@@ -8,8 +8,8 @@ import { addTitle, addTitles, removeTitle } from "@/store/library-actions";
 import { recommendationCacheAtom } from "@/store/recommendation-cache";
 
 import { createMemoryStorageOpener } from "../../dev/storage/memory-storage";
-import { createTitle } from "../../tests/support/recommendation-fixtures";
 import { createStubCatalog } from "../../tests/support/stub-catalog";
+import { createTitle } from "../../tests/support/title-fixtures";
 import { startRecommendationJob } from "./recommendation-job";
 
 const RECOMMENDED_MOVIE = { media_type: "movie", id: 900, title: "Contact" };
@@ -56,29 +56,29 @@ beforeEach(() => {
 });
 
 describe("startRecommendationJob", () => {
-  it("loads the list of a library title and then that of its candidate", async () => {
+  test("loads the list of a library title and then that of its candidate", async () => {
     const store = createLibraryStore(1);
     await runJob(store);
     expect(getListKeys(store)).toEqual(["movie-1", "movie-900"]);
   });
 
-  it("loads the list of a title that is added while it runs", async () => {
+  test("loads the list of a title that is added while it runs", async () => {
     const store = openStore();
     setTimeout(() => addTitle(store, createTitle(7), "watchlist"), MINUTE_MS / 2);
     await runJob(store);
     expect(getListKeys(store)).toContain("movie-7");
   });
 
-  it("stops at 60 requests", async () => {
+  test("stops at 60 requests", async () => {
     expect(await runJob(createLibraryStore(200))).toHaveLength(60);
   });
 
-  it("keeps the day's request count across a restart", async () => {
+  test("keeps the day's request count across a restart", async () => {
     await runJob(createLibraryStore(200));
     expect(await runJob(openStore())).toHaveLength(0);
   });
 
-  it("continues on the next day", async () => {
+  test("continues on the next day", async () => {
     const store = createLibraryStore(200);
     await runJob(store);
     store.set(todayAtom, "2026-03-11");
@@ -86,12 +86,12 @@ describe("startRecommendationJob", () => {
     expect(getListKeys(store)).toHaveLength(120);
   });
 
-  it("keeps recommended titles across a restart", async () => {
+  test("keeps recommended titles across a restart", async () => {
     await runJob(createLibraryStore(1));
     expect(openStore().get(recommendationCacheAtom).findTitle("movie-900")?.title).toBe("Contact");
   });
 
-  it("saves the other lists when one fails", async () => {
+  test("saves the other lists when one fails", async () => {
     const store = createLibraryStore(2);
     await runJob(store, ({ url }) =>
       url.includes("/movie/2/") ? Response.json({}, { status: 500 }) : respondWithList(),
@@ -99,19 +99,19 @@ describe("startRecommendationJob", () => {
     expect(getListKeys(store)).toEqual(["movie-1", "movie-900"]);
   });
 
-  it("stops after one batch during an outage", async () => {
+  test("stops after one batch during an outage", async () => {
     expect(
       await runJob(createLibraryStore(200), () => Response.json({}, { status: 500 })),
     ).toHaveLength(12);
   });
 
-  it("does not request the list of a deleted title again", async () => {
+  test("does not request the list of a deleted title again", async () => {
     const store = createLibraryStore(1);
     await runJob(store, () => Response.json({}, { status: 404 }));
     expect(await runJob(store)).toHaveLength(0);
   });
 
-  it("loads a corrupt list again", async () => {
+  test("loads a corrupt list again", async () => {
     await runJob(createLibraryStore(1));
     openStorage("recommendations").set("list/movie-1", "{");
     const store = openStore();
@@ -119,7 +119,7 @@ describe("startRecommendationJob", () => {
     expect(getListKeys(store)).toContain("movie-1");
   });
 
-  it("removes a title that a refreshed list no longer holds", async () => {
+  test("removes a title that a refreshed list no longer holds", async () => {
     const store = createLibraryStore(1);
     await runJob(store);
     jest.setSystemTime(Date.now() + 30 * DAY_MS);
@@ -127,14 +127,14 @@ describe("startRecommendationJob", () => {
     expect(store.get(recommendationCacheAtom).findTitle("movie-900")).toBeNull();
   });
 
-  it("refreshes the lists that were fetched while the clock was set ahead", async () => {
+  test("refreshes the lists that were fetched while the clock was set ahead", async () => {
     const store = createLibraryStore(1);
     await runJob(store);
     jest.setSystemTime(Date.now() - 365 * DAY_MS);
     expect(await runJob(store)).toHaveLength(2);
   });
 
-  it("empties its storage when the library is empty", async () => {
+  test("empties its storage when the library is empty", async () => {
     const store = createLibraryStore(1);
     await runJob(store);
     removeTitle(store, createTitle(1));

@@ -33,32 +33,32 @@ function getCheckedCodes(): string[] | undefined {
 }
 
 describe("markEpisode", () => {
-  it("adds a show that is not in the library to Watched", () => {
+  test("adds a show that is not in the library to Watched", () => {
     markEpisode(store, DARK, S1E1);
     expect(getItem()?.list).toBe("watched");
   });
 
-  it("moves a Watchlist show to Watched", () => {
+  test("moves a Watchlist show to Watched", () => {
     addTitle(store, DARK, "watchlist");
     markEpisode(store, DARK, S1E1);
     expect(getItem()?.list).toBe("watched");
   });
 
-  it("does not rewrite the item of a show in Watched", () => {
+  test("does not rewrite the item of a show in Watched", () => {
     addTitle(store, DARK, "watched");
     const item = getItem();
     markEpisode(store, DARK, S1E1);
     expect(getItem()).toBe(item);
   });
 
-  it("resumes a stopped show", () => {
+  test("resumes a stopped show", () => {
     markEpisode(store, DARK, S1E1);
     setShowStopped(store, DARK, true);
     markEpisode(store, DARK, S1E2);
     expect(getItem()?.isStopped).toBe(false);
   });
 
-  it("records a watch time for the checked episode only", () => {
+  test("records a watch time for the checked episode only", () => {
     markEpisode(store, DARK, S1E2, [S1E1]);
     expect(store.get(episodeMarksAtom(DARK.tmdbId))).toMatchObject([
       { episode: 1, episodeId: 10_001, watchedAt: null },
@@ -66,7 +66,7 @@ describe("markEpisode", () => {
     ]);
   });
 
-  it("returns changes that undo the marks and the move", () => {
+  test("returns changes that undo the marks and the move", () => {
     addTitle(store, DARK, "watchlist");
     writeRecords(store, markEpisode(store, DARK, S1E2, [S1E1]));
     expect(getCheckedCodes()).toEqual([]);
@@ -74,25 +74,25 @@ describe("markEpisode", () => {
   });
 });
 
-it("keeps the watch time of an episode that is marked again in bulk", () => {
+test("keeps the watch time of an episode that is marked again in bulk", () => {
   markEpisode(store, DARK, S1E1);
   markEpisodes(store, DARK, [S1E1]);
   expect(store.get(episodeMarksAtom(DARK.tmdbId))).toMatchObject([{ watchedAt: now }]);
 });
 
-it("unmarks no other episode than the given one", () => {
+test("unmarks no other episode than the given one", () => {
   markEpisodes(store, DARK, [S1E1, S1E2, S1E3]);
   unmarkEpisodes(store, DARK, [S1E2]);
   expect(getCheckedCodes()).toEqual(["S1E1", "S1E3"]);
 });
 
-it("keeps the marks of a stopped show", () => {
+test("keeps the marks of a stopped show", () => {
   markEpisode(store, DARK, S1E1);
   setShowStopped(store, DARK, true);
   expect(getCheckedCodes()).toEqual(["S1E1"]);
 });
 
-it("keeps the mark of an episode that TMDB removes", () => {
+test("keeps the mark of an episode that TMDB removes", () => {
   markEpisode(store, DARK, S1E3);
   saveSeasons(store, DARK, createAiredSeason(1, 2));
   expect(store.get(episodeMarksAtom(DARK.tmdbId))).toMatchObject([{ episode: 3 }]);
@@ -104,11 +104,11 @@ describe("a removed show", () => {
     removeTitle(store, DARK);
   });
 
-  it("hides its marks", () => {
+  test("hides its marks", () => {
     expect(getCheckedCodes()).toEqual([]);
   });
 
-  it("regains its marks when it is added again", () => {
+  test("regains its marks when it is added again", () => {
     addTitle(store, DARK, "watchlist");
     expect(getCheckedCodes()).toEqual(["S1E1"]);
   });
@@ -123,16 +123,16 @@ describe("after TMDB inserts an episode before a marked one", () => {
     saveSeasons(store, DARK, { season: 1, episodes: [insertedEpisode, renumberedEpisode] });
   });
 
-  it("shows the mark at the new number", () => {
+  test("shows the mark at the new number", () => {
     expect(getCheckedCodes()).toEqual(["S1E2"]);
   });
 
-  it("keeps the mark when the inserted episode is marked", () => {
+  test("keeps the mark when the inserted episode is marked", () => {
     markEpisode(store, DARK, insertedEpisode);
     expect(getCheckedCodes()).toEqual(["S1E1", "S1E2"]);
   });
 
-  it("unmarks the renumbered episode", () => {
+  test("unmarks the renumbered episode", () => {
     unmarkEpisodes(store, DARK, [renumberedEpisode]);
     expect(getCheckedCodes()).toEqual([]);
   });

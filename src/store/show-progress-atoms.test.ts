@@ -28,50 +28,50 @@ describe("showProgressAtom", () => {
     device.store.get(progressAtom);
   });
 
-  it("reads neither marks nor episodes after a restart", () => {
+  test("reads neither marks nor episodes after a restart", () => {
     device.restart();
     device.readKeys = [];
     expect(device.store.get(progressAtom).status).toBe("caughtUp");
     expect(device.readKeys).toEqual(["showProgress/70523"]);
   });
 
-  it("returns to watching when the next air date arrives while the app is open", () => {
+  test("returns to watching when the next air date arrives while the app is open", () => {
     device.store.set(todayAtom, TOMORROW);
     expect(device.store.get(progressAtom).status).toBe("watching");
   });
 
-  it("returns to watching when the app launches on the next air date", () => {
+  test("returns to watching when the app launches on the next air date", () => {
     device.now += DAY_MS;
     device.restart();
     expect(device.store.get(progressAtom).status).toBe("watching");
   });
 
-  it("is recomputed when the date moves back", () => {
+  test("is recomputed when the date moves back", () => {
     device.store.set(todayAtom, TOMORROW);
     device.store.get(progressAtom);
     device.store.set(todayAtom, TODAY);
     expect(device.store.get(progressAtom).status).toBe("caughtUp");
   });
 
-  it("is recomputed when the seasons are refreshed", () => {
+  test("is recomputed when the seasons are refreshed", () => {
     saveSeasons(device.store, DARK, createAiredSeason(1, 5));
     expect(device.store.get(progressAtom).totalAired).toBe(5);
   });
 
-  it("is recomputed when a mark arrives by sync", async () => {
+  test("is recomputed when a mark arrives by sync", async () => {
     const otherDevice = new TestDevice(device.cloud);
     markEpisode(otherDevice.store, DARK, createEpisode(1, 2));
     await syncInOrder(otherDevice, device);
     expect(device.store.get(progressAtom).lastWatchedEpisode?.episode).toBe(2);
   });
 
-  it("is recomputed when the stored value is corrupt", () => {
+  test("is recomputed when the stored value is corrupt", () => {
     device.store.get(libraryStorageAtom).set(getShowProgressKey(DARK.tmdbId), '{"progress":');
     device.restart();
     expect(device.store.get(progressAtom).status).toBe("caughtUp");
   });
 
-  it("is available when it cannot be stored", () => {
+  test("is available when it cannot be stored", () => {
     device.failWritesAfter(0);
     device.store.set(todayAtom, TOMORROW);
     expect(device.store.get(progressAtom).status).toBe("watching");
@@ -95,30 +95,30 @@ describe("inProgressShowsAtom", () => {
     return device.store.get(inProgressShowsAtom).map(({ item }) => item.title);
   }
 
-  it("lists the show with the latest activity first", () => {
+  test("lists the show with the latest activity first", () => {
     device.now += 1000;
     markEpisode(device.store, SEVERANCE, createEpisode(1, 1));
     expect(getInProgressTitles()).toEqual(["Severance", "Dark"]);
   });
 
-  it("omits a caught-up show", () => {
+  test("omits a caught-up show", () => {
     markEpisode(device.store, DARK, createEpisode(1, 2));
     expect(getInProgressTitles()).toEqual([]);
   });
 
-  it("omits a show whose only unmarked episode TMDB has removed", () => {
+  test("omits a show whose only unmarked episode TMDB has removed", () => {
     saveSeasons(device.store, DARK, createAiredSeason(1, 1));
     expect(getInProgressTitles()).toEqual([]);
   });
 
-  it("keeps the identity of a show's progress when another show changes", () => {
+  test("keeps the identity of a show's progress when another show changes", () => {
     const [dark] = device.store.get(inProgressShowsAtom);
     device.now += 1000;
     markEpisode(device.store, SEVERANCE, createEpisode(1, 1));
     expect(device.store.get(inProgressShowsAtom)[1]?.progress).toBe(dark?.progress);
   });
 
-  it("omits a stopped show", () => {
+  test("omits a stopped show", () => {
     setShowStopped(device.store, DARK, true);
     expect(getInProgressTitles()).toEqual([]);
   });

@@ -5,8 +5,8 @@ import type { AppStore } from "@/store/app-store";
 import { saveTitleMetadata } from "@/store/save-title-metadata";
 
 import { createEpisodeList, TODAY } from "./episode-fixtures";
-import { createMetadata } from "./recommendation-fixtures";
 import { TestDevice } from "./test-device";
+import { createMetadata } from "./title-fixtures";
 
 export function saveSeasons(store: AppStore, show: TitleRef, ...seasons: Season[]): void {
   saveTitleMetadata(store, [

@@ -1,19 +1,20 @@
 import { DAY_MS } from "@/core/dates/durations";
 import { computeShowProgress } from "@/core/episodes/compute-show-progress";
 
-import { createCandidate, createItem } from "../../../tests/support/recommendation-fixtures";
+import { createCandidate } from "../../../tests/support/recommendation-fixtures";
+import { createItem } from "../../../tests/support/title-fixtures";
 import { formatAvailability, formatPickReason, formatPickTiming } from "./pick-text";
 
 const NOW = new Date("2026-01-15T20:30:00").getTime();
 
 describe("formatPickTiming", () => {
-  it("adds the runtime to the current time", () => {
+  test("adds the runtime to the current time", () => {
     expect(formatPickTiming(createCandidate(1, { runtimeMinutes: 106 }), NOW)).toMatch(
       /^1h 46m · Ends\s(10|22):16/,
     );
   });
 
-  it("gives no end time for an unknown runtime", () => {
+  test("gives no end time for an unknown runtime", () => {
     expect(formatPickTiming(createCandidate(1, { runtimeMinutes: null }), NOW)).toBe(
       "Length unknown",
     );
@@ -21,13 +22,13 @@ describe("formatPickTiming", () => {
 });
 
 describe("formatAvailability", () => {
-  it("does not present unknown availability as not streaming", () => {
+  test("does not present unknown availability as not streaming", () => {
     expect(formatAvailability({ kind: "unknown" })).toBe("Availability unknown");
   });
 });
 
 describe("formatPickReason", () => {
-  it.each([
+  test.each([
     { score: 2, expectedReason: "Because you rated Her 9" },
     { score: -1, expectedReason: "Added to your Watchlist 3 days ago" },
   ])("returns $expectedReason for the affinity $score", ({ score, expectedReason }) => {
@@ -37,7 +38,7 @@ describe("formatPickReason", () => {
     expect(formatPickReason(createCandidate(1, { item, affinity }), NOW)).toBe(expectedReason);
   });
 
-  it("gives no date for an episode that was marked without one", () => {
+  test("gives no date for an episode that was marked without one", () => {
     const progress = {
       ...computeShowProgress(null, [], "2026-01-15"),
       lastWatchedEpisode: { season: 2, episode: 3, watchedAt: null },

@@ -40,7 +40,7 @@ const marksArbitrary = fc
     ),
   );
 
-it("never counts more watched episodes than have aired", () => {
+test("never counts more watched episodes than have aired", () => {
   fc.assert(
     fc.property(episodeListArbitrary, marksArbitrary, (episodeList, marks) => {
       const { watchedCount, totalAired } = computeShowProgress(episodeList, marks, TODAY);
@@ -51,7 +51,7 @@ it("never counts more watched episodes than have aired", () => {
   );
 });
 
-it("always chooses a next episode that is aired and unmarked", () => {
+test("always chooses a next episode that is aired and unmarked", () => {
   fc.assert(
     fc.property(episodeListArbitrary, marksArbitrary, (episodeList, marks) => {
       const { nextEpisode } = computeShowProgress(episodeList, marks, TODAY);

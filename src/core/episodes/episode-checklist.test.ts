@@ -17,42 +17,42 @@ const EPISODE_LIST = createEpisodeList(
 );
 
 describe("createChecklist", () => {
-  it("lists the specials last", () => {
+  test("lists the specials last", () => {
     expect(createChecklist(EPISODE_LIST, [], TODAY).map(({ season }) => season)).toEqual([1, 2, 0]);
   });
 
-  it("counts only aired episodes in a season's progress", () => {
+  test("counts only aired episodes in a season's progress", () => {
     const [, secondSeason] = createChecklist(EPISODE_LIST, createMarks(2, [1, 2]), TODAY);
     expect(secondSeason).toMatchObject({ watchedCount: 1, airedCount: 1 });
   });
 });
 
 describe("getUnwatchedEpisodes", () => {
-  it("excludes specials, unaired episodes and marked episodes", () => {
+  test("excludes specials, unaired episodes and marked episodes", () => {
     const checklist = createChecklist(EPISODE_LIST, createMarks(1, [1]), TODAY);
     expect(getUnwatchedEpisodes(checklist).map(formatEpisodeCode)).toEqual(["S1E2", "S2E1"]);
   });
 });
 
 describe("getEarlierEpisodes", () => {
-  it("offers aired, unmarked, regular episodes across seasons", () => {
+  test("offers aired, unmarked, regular episodes across seasons", () => {
     const checklist = createChecklist(EPISODE_LIST, createMarks(1, [2]), TODAY);
     const episodes = getEarlierEpisodes(checklist, { season: 2, episode: 3 });
     expect(episodes.map(formatEpisodeCode)).toEqual(["S1E1", "S2E1"]);
   });
 
-  it("offers 62 episodes before S2E63 when numbers continue across seasons", () => {
+  test("offers 62 episodes before S2E63 when numbers continue across seasons", () => {
     const episodeList = createEpisodeList(createAiredSeason(1, 61), createAiredSeason(2, 16, 62));
     const checklist = createChecklist(episodeList, [], TODAY);
     expect(getEarlierEpisodes(checklist, { season: 2, episode: 63 })).toHaveLength(62);
   });
 
-  it("offers nothing before the first episode", () => {
+  test("offers nothing before the first episode", () => {
     const checklist = createChecklist(EPISODE_LIST, [], TODAY);
     expect(getEarlierEpisodes(checklist, { season: 1, episode: 1 })).toEqual([]);
   });
 
-  it("offers nothing for a special", () => {
+  test("offers nothing for a special", () => {
     const checklist = createChecklist(EPISODE_LIST, [], TODAY);
     expect(getEarlierEpisodes(checklist, { season: 0, episode: 2 })).toEqual([]);
   });

@@ -13,12 +13,12 @@ function getAiredCodes(episodeList: EpisodeList): string[] {
 }
 
 describe("getAiredEpisodes", () => {
-  it("counts an episode as aired from its air date on", () => {
+  test("counts an episode as aired from its air date on", () => {
     const episodeList = createEpisodeList(createDatedSeason(1, [PAST_DATE, TODAY, TOMORROW]));
     expect(getAiredCodes(episodeList)).toEqual(["S1E1", "S1E2"]);
   });
 
-  it("counts an undated episode as aired when a later regular episode has aired", () => {
+  test("counts an undated episode as aired when a later regular episode has aired", () => {
     const episodeList = createEpisodeList(
       createDatedSeason(1, [null]),
       createDatedSeason(2, [PAST_DATE]),
@@ -26,17 +26,17 @@ describe("getAiredEpisodes", () => {
     expect(getAiredCodes(episodeList)).toEqual(["S1E1", "S2E1"]);
   });
 
-  it("does not count an undated episode that only unaired episodes follow", () => {
+  test("does not count an undated episode that only unaired episodes follow", () => {
     const episodeList = createEpisodeList(createDatedSeason(1, [PAST_DATE, null, TOMORROW]));
     expect(getAiredCodes(episodeList)).toEqual(["S1E1"]);
   });
 
-  it("counts every undated episode of an ended show as aired", () => {
+  test("counts every undated episode of an ended show as aired", () => {
     const episodeList = { hasEnded: true, seasons: [createDatedSeason(1, [PAST_DATE, null])] };
     expect(getAiredCodes(episodeList)).toEqual(["S1E1", "S1E2"]);
   });
 
-  it("excludes specials", () => {
+  test("excludes specials", () => {
     const episodeList = createEpisodeList(
       createDatedSeason(0, [PAST_DATE]),
       createDatedSeason(1, [PAST_DATE]),
@@ -46,7 +46,7 @@ describe("getAiredEpisodes", () => {
 });
 
 describe("getUpcomingEpisodes", () => {
-  it("orders the episodes of concurrent seasons by air date", () => {
+  test("orders the episodes of concurrent seasons by air date", () => {
     const episodeList = createEpisodeList(
       createDatedSeason(1, [PAST_DATE, "2027-02-01"]),
       createDatedSeason(2, [TOMORROW, null]),

@@ -11,16 +11,16 @@ import { getResizedSeasons, getSeasonsToRequest, mergeSeasons } from "./season-r
 const FETCHED_AT = toLocalNoon(TODAY);
 
 describe("getSeasonsToRequest", () => {
-  it("starts at the specials when nothing is stored", () => {
+  test("starts at the specials when nothing is stored", () => {
     expect(getSeasonsToRequest([], FETCHED_AT, 4)).toEqual([0, 1, 2, 3]);
   });
 
-  it("skips earlier seasons that finished long before the last fetch", () => {
+  test("skips earlier seasons that finished long before the last fetch", () => {
     const seasons = [createAiredSeason(1, 5), createAiredSeason(2, 5), createAiredSeason(3, 5)];
     expect(getSeasonsToRequest(seasons, FETCHED_AT, 3)).toEqual([3, 4, 5]);
   });
 
-  it.each([
+  test.each([
     ["failed to load", { season: 1, episodes: null }],
     ["has an unaired episode", createDatedSeason(1, [TOMORROW])],
     ["has an undated episode", createDatedSeason(1, [null])],
@@ -31,14 +31,14 @@ describe("getSeasonsToRequest", () => {
     ]);
   });
 
-  it("still requests a new season when too many seasons can have changed", () => {
+  test("still requests a new season when too many seasons can have changed", () => {
     const seasons = [1, 2, 3, 4, 5].map((season) => createDatedSeason(season, [null]));
     expect(getSeasonsToRequest(seasons, FETCHED_AT, 3)).toEqual([4, 5, 6]);
   });
 });
 
 describe("getResizedSeasons", () => {
-  it("returns new seasons and seasons whose episode count changed", () => {
+  test("returns new seasons and seasons whose episode count changed", () => {
     const storedSeasons = [createAiredSeason(1, 5), createAiredSeason(2, 5)];
     const summaries = [5, 4, 8, 0].map((episodeCount, index) => ({
       season: index + 1,
@@ -52,28 +52,28 @@ describe("mergeSeasons", () => {
   const storedSeason = createAiredSeason(1, 2);
   const summary = { season: 1, episodeCount: 3 };
 
-  it("replaces a stored season with the fetched one", () => {
+  test("replaces a stored season with the fetched one", () => {
     const fetchedSeason = createAiredSeason(1, 3);
     expect(mergeSeasons([storedSeason], [fetchedSeason], [summary])).toEqual([fetchedSeason]);
   });
 
-  it("keeps a stored season that was not fetched", () => {
+  test("keeps a stored season that was not fetched", () => {
     expect(mergeSeasons([storedSeason], [], [summary])).toEqual([storedSeason]);
   });
 
-  it("reports an announced season as missing when its new episodes were not fetched", () => {
+  test("reports an announced season as missing when its new episodes were not fetched", () => {
     expect(mergeSeasons([{ season: 1, episodes: [] }], [], [summary])).toEqual([
       { season: 1, episodes: null },
     ]);
   });
 
-  it("reports a season as missing when its response has no valid episode", () => {
+  test("reports a season as missing when its response has no valid episode", () => {
     expect(mergeSeasons([], [{ season: 1, episodes: [] }], [summary])).toEqual([
       { season: 1, episodes: null },
     ]);
   });
 
-  it("drops a season that TMDB no longer lists", () => {
+  test("drops a season that TMDB no longer lists", () => {
     expect(mergeSeasons([storedSeason], [], [])).toEqual([]);
   });
 });

@@ -9,7 +9,7 @@ import {
   TODAY,
   TOMORROW,
 } from "../../../tests/support/episode-fixtures";
-import { createItem } from "../../../tests/support/recommendation-fixtures";
+import { createItem } from "../../../tests/support/title-fixtures";
 import { computeShowProgress } from "./compute-show-progress";
 import type { LibraryShow } from "./library-show";
 import { getMovieReleases, getShowReleases, sortReleases } from "./upcoming";
@@ -27,26 +27,26 @@ function getMovieDates(item: LibraryItem, releaseDate: string | null): string[] 
 }
 
 describe("getShowReleases", () => {
-  it("lists dated episodes from today on", () => {
+  test("lists dated episodes from today on", () => {
     const releases = getShowReleases([createShow([PAST_DATE, TODAY, TOMORROW, null])], TODAY);
     expect(releases.map(({ date }) => date)).toEqual(["2027-01-08", "2027-01-09"]);
   });
 
-  it("combines the episodes that air on one date", () => {
+  test("combines the episodes that air on one date", () => {
     expect(getShowReleases([createShow([TOMORROW, TOMORROW])], TODAY)).toMatchObject([
       { episodes: [{ episode: 1 }, { episode: 2 }] },
     ]);
   });
 
-  it("drops today's episode once it is marked", () => {
+  test("drops today's episode once it is marked", () => {
     expect(getShowReleases([createShow([TODAY], createMarks(1, [1]))], TODAY)).toEqual([]);
   });
 
-  it("drops an episode of cached progress the day after it aired", () => {
+  test("drops an episode of cached progress the day after it aired", () => {
     expect(getShowReleases([createShow([TODAY])], TOMORROW)).toEqual([]);
   });
 
-  it("hides a stopped show", () => {
+  test("hides a stopped show", () => {
     const { item, progress } = createShow([TOMORROW]);
     expect(getShowReleases([{ item: { ...item, isStopped: true }, progress }], TODAY)).toEqual([]);
   });
@@ -55,21 +55,21 @@ describe("getShowReleases", () => {
 describe("getMovieReleases", () => {
   const watchlistMovie = createItem(1, { list: "watchlist" });
 
-  it("lists an unreleased Watchlist movie", () => {
+  test("lists an unreleased Watchlist movie", () => {
     expect(getMovieDates(watchlistMovie, TOMORROW)).toEqual(["2027-01-09"]);
   });
 
-  it.each([PAST_DATE, null])("skips a movie whose release date is %s", (releaseDate) => {
+  test.each([PAST_DATE, null])("skips a movie whose release date is %s", (releaseDate) => {
     expect(getMovieDates(watchlistMovie, releaseDate)).toEqual([]);
   });
 
-  it("skips a Watched movie", () => {
+  test("skips a Watched movie", () => {
     expect(getMovieDates(createItem(1, { list: "watched" }), TOMORROW)).toEqual([]);
   });
 });
 
 describe("sortReleases", () => {
-  it("orders by date and then by title", () => {
+  test("orders by date and then by title", () => {
     const releases = [
       { item: createItem(1, { title: "Dune" }), date: TOMORROW, episodes: [] },
       { item: createItem(2, { title: "Arrival" }), date: TOMORROW, episodes: [] },

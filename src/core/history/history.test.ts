@@ -1,5 +1,5 @@
 import { createMarks } from "../../../tests/support/episode-fixtures";
-import { createItem } from "../../../tests/support/recommendation-fixtures";
+import { createItem } from "../../../tests/support/title-fixtures";
 import { getHistoryEntries, listTitleMonths, takeWholeMonths } from "./history";
 import { getShowWatchTotals } from "./watch-totals";
 

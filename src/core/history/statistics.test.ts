@@ -1,5 +1,5 @@
 import { createEpisode, createMarks, TODAY } from "../../../tests/support/episode-fixtures";
-import { createItem } from "../../../tests/support/recommendation-fixtures";
+import { createItem } from "../../../tests/support/title-fixtures";
 import { getStatistics, getWatchYears } from "./statistics";
 import { getMovieWatchTotal, getShowWatchTotals } from "./watch-totals";
 

@@ -1,4 +1,4 @@
-import { createItem } from "../../../tests/support/recommendation-fixtures";
+import { createItem } from "../../../tests/support/title-fixtures";
 import { selectSortField, sortLibraryItems } from "./sort-library";
 
 function getSortedTitles(itemFields, field, isDescending) {

@@ -1,10 +1,7 @@
 import type { LibraryItem } from "@/core/library/library-item";
 
-import {
-  createCache,
-  createItem,
-  getRecommendedIds,
-} from "../../../tests/support/recommendation-fixtures";
+import { createCache, getRecommendedIds } from "../../../tests/support/recommendation-fixtures";
+import { createItem } from "../../../tests/support/title-fixtures";
 import { type BecauseRow, getBecauseRows } from "./because-rows";
 import { type ForYouPage, selectForYouPage } from "./for-you-page";
 import { createTasteProfile } from "./taste-profile";
@@ -20,7 +17,7 @@ function getRowIds({ becauseRows }: ForYouPage): number[][] {
 }
 
 describe("selectForYouPage", () => {
-  it("shows a title only in the row of its strongest seed", () => {
+  test("shows a title only in the row of its strongest seed", () => {
     const becauseRows = createRows(TWO_ITEMS, { 2: [11, 12, 13], 1: [13, 14, 15, 16] });
     const page = selectForYouPage({ topPicks: [], becauseRows }, () => true);
     expect(getRowIds(page)).toEqual([
@@ -29,7 +26,7 @@ describe("selectForYouPage", () => {
     ]);
   });
 
-  it("does not repeat a top pick in a row", () => {
+  test("does not repeat a top pick in a row", () => {
     const becauseRows = createRows(TWO_ITEMS, { 2: [11, 12, 13, 14] });
     const topPicks = becauseRows.flatMap((row) => row.recommendations.slice(0, 1));
     expect(getRowIds(selectForYouPage({ topPicks, becauseRows }, () => true))).toEqual([
@@ -37,13 +34,13 @@ describe("selectForYouPage", () => {
     ]);
   });
 
-  it("drops a row that the filter leaves with fewer than three titles", () => {
+  test("drops a row that the filter leaves with fewer than three titles", () => {
     const becauseRows = createRows(TWO_ITEMS, { 2: [11, 12, 13], 1: [14, 15, 16] });
     const page = selectForYouPage({ topPicks: [], becauseRows }, ({ key }) => key !== "movie-11");
     expect(getRowIds(page)).toEqual([[14, 15, 16]]);
   });
 
-  it("has no row for a disliked title", () => {
+  test("has no row for a disliked title", () => {
     const becauseRows = createRows([createItem(1, { userRating: 3 })], { 1: [11, 12, 13] });
     expect(getRowIds(selectForYouPage({ topPicks: [], becauseRows }, () => true))).toEqual([]);
   });

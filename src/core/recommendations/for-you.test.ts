@@ -1,12 +1,8 @@
 import type { LibraryItem } from "@/core/library/library-item";
 import type { TitleKey } from "@/core/titles/title";
 
-import {
-  createCache,
-  createItem,
-  createTitle,
-  getRecommendedIds,
-} from "../../../tests/support/recommendation-fixtures";
+import { createCache, getRecommendedIds } from "../../../tests/support/recommendation-fixtures";
+import { createItem, createTitle } from "../../../tests/support/title-fixtures";
 import { getForYouSeedItems, rankForYou } from "./for-you";
 import type { Recommendation, RecommendationCache } from "./recommendation";
 import { createTasteProfile } from "./taste-profile";
@@ -24,7 +20,7 @@ function rankForTwoSeeds(
 }
 
 describe("getForYouSeedItems", () => {
-  it("returns the five most recently added or moved titles, most recent first", () => {
+  test("returns the five most recently added or moved titles, most recent first", () => {
     const items = [
       createItem(1, { listChangedAt: 100 }),
       ...[2, 3, 4, 5, 6].map((id) => createItem(id)),
@@ -32,40 +28,40 @@ describe("getForYouSeedItems", () => {
     expect(getSeedIds(items)).toEqual([1, 6, 5, 4, 3]);
   });
 
-  it("skips titles rated 4 or lower", () => {
+  test("skips titles rated 4 or lower", () => {
     expect(
       getSeedIds([createItem(1, { userRating: 5 }), createItem(2, { userRating: 4 })]),
     ).toEqual([1]);
   });
 
-  it("skips a stopped show whatever its rating", () => {
+  test("skips a stopped show whatever its rating", () => {
     const stoppedShow = createItem(2, { mediaType: "tv", isStopped: true, userRating: 9 });
     expect(getSeedIds([createItem(1), stoppedShow])).toEqual([1]);
   });
 });
 
 describe("rankForYou", () => {
-  it("ranks by frequency and then by popularity", () => {
+  test("ranks by frequency and then by popularity", () => {
     const cache = createCache({ 1: [11, 12], 2: [12, createTitle(13, { popularity: 99 })] });
     expect(getRecommendedIds(rankForTwoSeeds(cache))).toEqual([12, 13, 11]);
   });
 
-  it("removes library titles", () => {
+  test("removes library titles", () => {
     expect(getRecommendedIds(rankForTwoSeeds(createCache({ 1: [2, 11] })))).toEqual([11]);
   });
 
-  it("keeps a show that shares its id with a library movie", () => {
+  test("keeps a show that shares its id with a library movie", () => {
     const cache = createCache({ 1: [createTitle(2, { mediaType: "tv" })] });
     expect(rankForTwoSeeds(cache).map(({ key }) => key)).toEqual(["tv-2"]);
   });
 
-  it("removes dismissed titles", () => {
+  test("removes dismissed titles", () => {
     expect(getRecommendedIds(rankForTwoSeeds(createCache({ 1: [11, 12] }), ["movie-11"]))).toEqual([
       12,
     ]);
   });
 
-  it("attributes a title to the most recent seed whose list holds it", () => {
+  test("attributes a title to the most recent seed whose list holds it", () => {
     const recommendations = rankForTwoSeeds(createCache({ 1: [11, 12], 2: [11] }));
     expect(recommendations.map(({ seedItem }) => seedItem.tmdbId)).toEqual([2, 1]);
   });

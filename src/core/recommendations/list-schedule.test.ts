@@ -3,7 +3,8 @@ import { range } from "es-toolkit";
 import { DAY_MS } from "@/core/dates/durations";
 import type { TitleRef } from "@/core/titles/title";
 
-import { createCache, createItem } from "../../../tests/support/recommendation-fixtures";
+import { createCache } from "../../../tests/support/recommendation-fixtures";
+import { createItem } from "../../../tests/support/title-fixtures";
 import {
   selectForYouListsToLoad,
   selectListsToEvict,
@@ -20,28 +21,28 @@ function getIds(titles: TitleRef[]): number[] {
 describe("selectForYouListsToLoad", () => {
   const seeds = [createItem(1), createItem(2)];
 
-  it("selects only the missing list within a day", () => {
+  test("selects only the missing list within a day", () => {
     expect(getIds(selectForYouListsToLoad(seeds, createCache({ 1: [] }), DAY_MS - 1))).toEqual([2]);
   });
 
-  it("selects a list again after a day", () => {
+  test("selects a list again after a day", () => {
     expect(getIds(selectForYouListsToLoad(seeds, createCache({ 1: [] }), DAY_MS))).toEqual([1, 2]);
   });
 });
 
 describe("selectTopPicksListsToLoad", () => {
-  it("selects the strongest seeds first, liked or disliked", () => {
+  test("selects the strongest seeds first, liked or disliked", () => {
     const items = [10, 1, 5].map((userRating, index) => createItem(index + 1, { userRating }));
     const batch = selectTopPicksListsToLoad(createTasteProfile({ items }), createCache({}), 0, 0);
     expect(getIds(batch)).toEqual([1, 2, 3]);
   });
 
-  it("selects the best candidates once their seed's list is cached", () => {
+  test("selects the best candidates once their seed's list is cached", () => {
     const batch = selectTopPicksListsToLoad(ONE_TITLE_PROFILE, createCache({ 1: [11, 12] }), 0, 0);
     expect(getIds(batch)).toEqual([11, 12]);
   });
 
-  it("selects a list again after 30 days", () => {
+  test("selects a list again after 30 days", () => {
     const batch = selectTopPicksListsToLoad(
       ONE_TITLE_PROFILE,
       createCache({ 1: [] }),
@@ -51,7 +52,7 @@ describe("selectTopPicksListsToLoad", () => {
     expect(getIds(batch)).toEqual([1]);
   });
 
-  it.each([
+  test.each([
     { requestCount: 58, expectedIds: [100, 99] },
     { requestCount: 60, expectedIds: [] },
     { requestCount: 63, expectedIds: [] },
@@ -67,12 +68,12 @@ describe("selectTopPicksListsToLoad", () => {
 });
 
 describe("selectListsToEvict", () => {
-  it("selects the list of a title that is neither a seed nor a candidate", () => {
+  test("selects the list of a title that is neither a seed nor a candidate", () => {
     const cache = createCache({ 1: [11], 11: [], 99: [] });
     expect(selectListsToEvict(ONE_TITLE_PROFILE, cache, 0)).toEqual(["movie-99"]);
   });
 
-  it("selects a list that is six months old", () => {
+  test("selects a list that is six months old", () => {
     expect(selectListsToEvict(ONE_TITLE_PROFILE, createCache({ 1: [] }), 180 * DAY_MS)).toEqual([
       "movie-1",
     ]);

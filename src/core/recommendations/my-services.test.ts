@@ -1,7 +1,7 @@
 import type { Provider } from "@/core/offers/offers";
 import type { TitleMetadata } from "@/core/titles/title-metadata";
 
-import { createMetadata } from "../../../tests/support/recommendation-fixtures";
+import { createMetadata } from "../../../tests/support/title-fixtures";
 import { getStreamingAvailability } from "./my-services";
 
 const NETFLIX = { id: 8, name: "Netflix", logoPath: null };
@@ -13,31 +13,31 @@ function createStreamingMetadata(providers: Provider[], region = "GB"): TitleMet
 }
 
 describe("getStreamingAvailability", () => {
-  it("names the user's service before any other", () => {
+  test("names the user's service before any other", () => {
     expect(getStreamingAvailability(createStreamingMetadata([MUBI, NETFLIX]), SETTINGS)).toEqual({
       kind: "myService",
       provider: NETFLIX,
     });
   });
 
-  it("names another service if none of the user's has the title", () => {
+  test("names another service if none of the user's has the title", () => {
     expect(getStreamingAvailability(createStreamingMetadata([MUBI]), SETTINGS)).toEqual({
       kind: "otherService",
       provider: MUBI,
     });
   });
 
-  it("reports a title without subscription offers as not streaming", () => {
+  test("reports a title without subscription offers as not streaming", () => {
     expect(getStreamingAvailability(createStreamingMetadata([]), SETTINGS)).toEqual({
       kind: "notStreaming",
     });
   });
 
-  it("reports unknown until the offers have loaded", () => {
+  test("reports unknown until the offers have loaded", () => {
     expect(getStreamingAvailability(null, SETTINGS)).toEqual({ kind: "unknown" });
   });
 
-  it("reports unknown if the offers belong to another region", () => {
+  test("reports unknown if the offers belong to another region", () => {
     expect(getStreamingAvailability(createStreamingMetadata([NETFLIX], "US"), SETTINGS)).toEqual({
       kind: "unknown",
     });

@@ -1,33 +1,33 @@
-import { createItem } from "../../../tests/support/recommendation-fixtures";
+import { createItem } from "../../../tests/support/title-fixtures";
 import { formatReason } from "./reasons";
 
 describe("formatReason", () => {
-  it("cites a high rating", () => {
+  test("cites a high rating", () => {
     expect(formatReason(createItem(1, { title: "Arrival", userRating: 9 }))).toBe(
       "Because you rated Arrival 9",
     );
   });
 
-  it("puts a title that ends in a digit in quotes", () => {
+  test("puts a title that ends in a digit in quotes", () => {
     expect(formatReason(createItem(1, { title: "Paddington 2", userRating: 9 }))).toBe(
       "Because you rated “Paddington 2” 9",
     );
   });
 
-  it("shortens a long title between words", () => {
+  test("shortens a long title between words", () => {
     const title = "The Assassination of Jesse James by the Coward Robert Ford";
     expect(formatReason(createItem(1, { title, userRating: 8 }))).toBe(
       "Because you rated The Assassination of Jesse James by the… 8",
     );
   });
 
-  it("does not cite a mediocre rating", () => {
+  test("does not cite a mediocre rating", () => {
     expect(formatReason(createItem(1, { title: "Arrival", userRating: 6 }))).toBe(
       "Because you watched Arrival",
     );
   });
 
-  it("does not claim that a Watchlist title was watched", () => {
+  test("does not claim that a Watchlist title was watched", () => {
     expect(formatReason(createItem(1, { title: "Dark", list: "watchlist" }))).toBe(
       "Because Dark is on your Watchlist",
     );

@@ -2,11 +2,8 @@ import { computeShowProgress } from "@/core/episodes/compute-show-progress";
 import type { ShowProgress } from "@/core/episodes/show-progress";
 import type { LibraryItem } from "@/core/library/library-item";
 
-import {
-  createCache,
-  createItem,
-  createMetadata,
-} from "../../../tests/support/recommendation-fixtures";
+import { createCache } from "../../../tests/support/recommendation-fixtures";
+import { createItem, createMetadata } from "../../../tests/support/title-fixtures";
 import { createTasteProfile } from "./taste-profile";
 import {
   rankTonightCandidates,
@@ -49,38 +46,38 @@ function getCandidateIds(items: LibraryItem[], sources: Partial<TonightSources> 
 }
 
 describe("rankTonightCandidates", () => {
-  it("includes Watchlist movies and no watched movie", () => {
+  test("includes Watchlist movies and no watched movie", () => {
     expect(getCandidateIds([createItem(1, { list: "watchlist" }), createItem(2)])).toEqual([1]);
   });
 
-  it("omits a movie that is released tomorrow", () => {
+  test("omits a movie that is released tomorrow", () => {
     const metadata = createMetadata({ releaseDate: "2026-03-11" });
     expect(
       getCandidateIds([createItem(1, { list: "watchlist" })], { findMetadata: () => metadata }),
     ).toEqual([]);
   });
 
-  it("includes a movie without metadata only if its year is over", () => {
+  test("includes a movie without metadata only if its year is over", () => {
     const items = [2025, 2026, null].map((releaseYear, index) =>
       createItem(index + 1, { list: "watchlist", releaseYear }),
     );
     expect(getCandidateIds(items, { findMetadata: () => null })).toEqual([1]);
   });
 
-  it("gives a show the runtime of its next episode", () => {
+  test("gives a show the runtime of its next episode", () => {
     const showProgressById = new Map([[1, WATCHING_PROGRESS]]);
     const [candidate] = rankCandidates([createItem(1, { mediaType: "tv" })], { showProgressById });
     expect(candidate?.runtimeMinutes).toBe(50);
   });
 
-  it("omits a stopped show", () => {
+  test("omits a stopped show", () => {
     const items = [createItem(1, { mediaType: "tv", isStopped: true })];
     expect(getCandidateIds(items, { showProgressById: new Map([[1, WATCHING_PROGRESS]]) })).toEqual(
       [],
     );
   });
 
-  it("includes a show without marks only if it is on the Watchlist", () => {
+  test("includes a show without marks only if it is on the Watchlist", () => {
     const unstarted: ShowProgress = { ...WATCHING_PROGRESS, status: "none" };
     const items = [
       createItem(1, { mediaType: "tv", list: "watchlist" }),
@@ -90,7 +87,7 @@ describe("rankTonightCandidates", () => {
     expect(getCandidateIds(items, { showProgressById })).toEqual([1]);
   });
 
-  it("does not give a movie the progress of a show with the same id", () => {
+  test("does not give a movie the progress of a show with the same id", () => {
     const showProgressById = new Map([[1, WATCHING_PROGRESS]]);
     const [candidate] = rankCandidates([createItem(1, { list: "watchlist" })], {
       showProgressById,
@@ -98,7 +95,7 @@ describe("rankTonightCandidates", () => {
     expect(candidate?.episode).toBeNull();
   });
 
-  it("orders started shows by their latest activity", () => {
+  test("orders started shows by their latest activity", () => {
     const items = [1, 2].map((id) => createItem(id, { mediaType: "tv" }));
     const showProgressById = new Map([
       [1, { ...WATCHING_PROGRESS, lastActivityAt: 9 }],
@@ -107,7 +104,7 @@ describe("rankTonightCandidates", () => {
     expect(getCandidateIds(items, { showProgressById })).toEqual([1, 2]);
   });
 
-  it("orders the Watchlist by affinity and then by community rating", () => {
+  test("orders the Watchlist by affinity and then by community rating", () => {
     const watchlist = [5, 9, 7].map((voteAverage, index) =>
       createItem(index + 1, { list: "watchlist", voteAverage }),
     );

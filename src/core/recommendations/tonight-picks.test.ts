@@ -1,6 +1,7 @@
 import { computeShowProgress } from "@/core/episodes/compute-show-progress";
 
-import { createCandidate, createMetadata } from "../../../tests/support/recommendation-fixtures";
+import { createCandidate } from "../../../tests/support/recommendation-fixtures";
+import { createMetadata } from "../../../tests/support/title-fixtures";
 import type { TonightCandidate } from "./tonight-candidates";
 import {
   findFilterToRelax,
@@ -20,18 +21,18 @@ function getPickIds(candidates: TonightCandidate[], filter: Partial<TonightFilte
 }
 
 describe("selectTonightPicks", () => {
-  it("keeps only the runtimes that are known to fit", () => {
+  test("keeps only the runtimes that are known to fit", () => {
     const candidates = [60, 61, null].map((runtimeMinutes, index) =>
       createCandidate(index + 1, { runtimeMinutes }),
     );
     expect(getPickIds(candidates, { maxRuntimeMinutes: 60 })).toEqual([1]);
   });
 
-  it("keeps an unknown runtime if there is no time limit", () => {
+  test("keeps an unknown runtime if there is no time limit", () => {
     expect(getPickIds([createCandidate(1, { runtimeMinutes: null })], {})).toEqual([1]);
   });
 
-  it("keeps only the titles that are known to be on the user's services", () => {
+  test("keeps only the titles that are known to be on the user's services", () => {
     const metadata = createMetadata({
       streaming: { region: "GB", providers: [NETFLIX], link: null },
     });
@@ -41,7 +42,7 @@ describe("selectTonightPicks", () => {
     ).toEqual([2]);
   });
 
-  it("filters by media type", () => {
+  test("filters by media type", () => {
     expect(
       getPickIds([createCandidate(1), createCandidate(2, { mediaType: "tv" })], {
         mediaType: "tv",
@@ -49,12 +50,12 @@ describe("selectTonightPicks", () => {
     ).toEqual([2]);
   });
 
-  it("filters by genre", () => {
+  test("filters by genre", () => {
     const candidates = [createCandidate(1), createCandidate(2, { genreIds: [DRAMA_GENRE_ID] })];
     expect(getPickIds(candidates, { genreId: DRAMA_GENRE_ID })).toEqual([2]);
   });
 
-  it("alternates titles to start with shows to continue", () => {
+  test("alternates titles to start with shows to continue", () => {
     const progress = computeShowProgress(null, [], "2026-03-10");
     const started = [1, 2, 3].map((id) => createCandidate(id, { progress }));
     expect(getPickIds([...started, createCandidate(11), createCandidate(12)], {})).toEqual([
@@ -64,7 +65,7 @@ describe("selectTonightPicks", () => {
 });
 
 describe("removeHiddenCandidates", () => {
-  it.each([
+  test.each([
     { now: 999, expectedCount: 0 },
     { now: 1000, expectedCount: 1 },
   ])("keeps $expectedCount candidates hidden until 1000 at time $now", ({ now, expectedCount }) => {
@@ -75,7 +76,7 @@ describe("removeHiddenCandidates", () => {
 });
 
 describe("findFilterToRelax", () => {
-  it("names the filter that excludes the candidates", () => {
+  test("names the filter that excludes the candidates", () => {
     const filter: TonightFilter = {
       ...NO_TONIGHT_FILTER,
       mediaType: "movie",
@@ -84,7 +85,7 @@ describe("findFilterToRelax", () => {
     expect(findFilterToRelax([createCandidate(1)], filter)).toBe("maxRuntimeMinutes");
   });
 
-  it("returns undefined if relaxing one filter is not enough", () => {
+  test("returns undefined if relaxing one filter is not enough", () => {
     const filter: TonightFilter = { ...NO_TONIGHT_FILTER, mediaType: "tv", maxRuntimeMinutes: 30 };
     expect(findFilterToRelax([createCandidate(1)], filter)).toBeUndefined();
   });

@@ -1,7 +1,7 @@
 import { DAY_MS } from "@/core/dates/durations";
 import type { LibraryItem } from "@/core/library/library-item";
 
-import { createItem, createMetadata } from "../../../tests/support/recommendation-fixtures";
+import { createItem, createMetadata } from "../../../tests/support/title-fixtures";
 import { getItemsToRefresh, type RefreshCandidate } from "./metadata-schedule";
 
 const METADATA = createMetadata({
@@ -39,23 +39,23 @@ function getDueTitles(
   return getItemsToRefresh(candidates, region, ageDays * DAY_MS).map(({ title }) => title);
 }
 
-it("refreshes nothing within a day", () => {
+test("refreshes nothing within a day", () => {
   expect(getDueTitles(CANDIDATES, { ageDays: 0.9 })).toEqual([]);
 });
 
-it("refreshes caught-up shows and Watchlist movies daily", () => {
+test("refreshes caught-up shows and Watchlist movies daily", () => {
   expect(getDueTitles(CANDIDATES, { ageDays: 1 })).toEqual(["caught-up show", "watchlist movie"]);
 });
 
-it("refreshes an ended show, but not a Watched movie, after a month", () => {
+test("refreshes an ended show, but not a Watched movie, after a month", () => {
   expect(getDueTitles([WATCHED_MOVIE, ENDED_SHOW], { ageDays: 30 })).toEqual(["ended show"]);
 });
 
-it("refreshes a Watched movie before it is six months old", () => {
+test("refreshes a Watched movie before it is six months old", () => {
   expect(getDueTitles([WATCHED_MOVIE], { ageDays: 150 })).toEqual(["watched movie"]);
 });
 
-it("refreshes an ended show daily while one of its seasons is missing", () => {
+test("refreshes an ended show daily while one of its seasons is missing", () => {
   const show = createCandidate(
     { title: "partial show" },
     { status: "watching", hasEnded: true, totalAired: null },
@@ -63,15 +63,15 @@ it("refreshes an ended show daily while one of its seasons is missing", () => {
   expect(getDueTitles([show], { ageDays: 1 })).toEqual(["partial show"]);
 });
 
-it("refreshes only titles still to watch after a change of region", () => {
+test("refreshes only titles still to watch after a change of region", () => {
   expect(getDueTitles(CANDIDATES, { region: "GB" })).toEqual(["caught-up show", "watchlist movie"]);
 });
 
-it("refreshes metadata that was fetched while the clock was set ahead", () => {
+test("refreshes metadata that was fetched while the clock was set ahead", () => {
   expect(getDueTitles([WATCHLIST_MOVIE], { ageDays: -365 })).toEqual(["watchlist movie"]);
 });
 
-it("fills shows first and Watched movies last", () => {
+test("fills shows first and Watched movies last", () => {
   const candidates = [WATCHED_MOVIE, WATCHLIST_MOVIE, ENDED_SHOW].map(({ item, progress }) => ({
     item,
     progress,

@@ -24,7 +24,7 @@ import comedyShows from "./data/shows/comedy-and-animation.json";
 import dramaShows from "./data/shows/drama.json";
 import scienceFictionShows from "./data/shows/science-fiction.json";
 
-export const MOVIE_DEFINITIONS = z
+const MOVIE_DEFINITIONS = z
   .array(movieSchema)
   .parse([
     ...scienceFictionMovies,

@@ -2,7 +2,7 @@ import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { Pressable, useWindowDimensions, View } from "react-native";
 
-import { Icon } from "@/components/ui/icon";
+import { StarText } from "@/components/ui/star-text";
 import { Text } from "@/components/ui/text";
 import { formatAverageRating, joinLabel } from "@/lib/format-text";
 
@@ -59,12 +59,9 @@ export function HeroPage({
             {facts}
           </Text>
           {voteAverage !== null && (
-            <View className="flex-row items-center gap-1">
-              <Icon name="star_filled" size={13} color="accent" />
-              <Text variant="callout" color="secondary" className="font-normal">
-                {formatAverageRating(voteAverage)}
-              </Text>
-            </View>
+            <StarText color="secondary" className="font-normal">
+              {formatAverageRating(voteAverage)}
+            </StarText>
           )}
         </View>
       </Pressable>

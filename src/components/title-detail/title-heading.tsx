@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { HeroTitle } from "@/components/detail/hero-title";
-import { Icon } from "@/components/ui/icon";
+import { StarText } from "@/components/ui/star-text";
 import { Text } from "@/components/ui/text";
 import { getGenreNames } from "@/core/titles/genres";
 import type { TitleSnapshot } from "@/core/titles/title";
@@ -12,15 +12,10 @@ import { formatCount, formatRuntime, formatAverageRating, joinMetadata } from "@
 function CommunityRating({ voteAverage }: { voteAverage: number }): ReactNode {
   const ratingText = formatAverageRating(voteAverage);
   return (
-    <View
-      accessible
-      aria-label={`Community rating ${ratingText} out of 10`}
-      className="flex-row items-center gap-1"
-    >
-      <Icon name="star_filled" size={14} color="accent" />
-      <Text variant="callout" color="accent">
+    <View accessible aria-label={`Community rating ${ratingText} out of 10`}>
+      <StarText starSize={14} color="accent">
         {ratingText}
-      </Text>
+      </StarText>
     </View>
   );
 }

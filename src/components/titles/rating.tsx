@@ -1,8 +1,6 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
-import { Icon } from "@/components/ui/icon";
-import { Text } from "@/components/ui/text";
+import { StarText } from "@/components/ui/star-text";
 import type { LibraryItem } from "@/core/library/library-item";
 import { formatAverageRating } from "@/lib/format-text";
 
@@ -25,11 +23,8 @@ export function Rating(ratings: RatingProps): ReactNode {
   if (ratingText === null) return null;
   const color = ratings.userRating === null ? "muted" : "accent";
   return (
-    <View className="flex-row items-center gap-1">
-      <Icon name="star_filled" size={13} color={color} />
-      <Text variant="callout" color={color}>
-        {ratingText}
-      </Text>
-    </View>
+    <StarText starColor={color} color={color}>
+      {ratingText}
+    </StarText>
   );
 }

@@ -32,7 +32,7 @@ const COLOR_CLASS_NAMES: Record<ContentColor, string> = {
   destructive: "text-destructive",
 };
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   color?: ContentColor;
 }

@@ -17,7 +17,7 @@ export function useTitlePreview(titleRef: TitleRef): TitlePreview | undefined {
   const item = useLibraryItem(titleRef);
   const metadata = useAtomValue(titleMetadataAtom(titleKey));
 
-  // Read once, so that it outlasts a press on another card and the title's removal.
+  // Read once, so that pressing another card or removing the title does not clear it.
   const [initialPreview] = useState<TitlePreview | undefined>(() => {
     const pressedTitle = store.get(pressedTitleAtom);
     return pressedTitle && getTitleKey(pressedTitle) === titleKey ? pressedTitle : item;

@@ -10,6 +10,7 @@ import { type Artwork, Backdrop } from "./backdrop";
 import { FadingHeader } from "./fading-header";
 
 const BACKDROP_HEIGHT_RATIO = 0.58;
+const NAVIGATION_BAR_HEIGHT = 56;
 
 /** The height of the navigation bar plus that of a typical `heading`. */
 const HEADING_CLEARANCE = 120;
@@ -49,7 +50,7 @@ export function BackdropScreen({
         <Backdrop artwork={artwork} height={backdropHeight} scrollOffset={scrollOffset} />
         <View
           className="justify-end"
-          style={{ minHeight: backdropHeight, paddingTop: insets.top + 56 }}
+          style={{ minHeight: backdropHeight, paddingTop: insets.top + NAVIGATION_BAR_HEIGHT }}
         >
           <View>
             <Fade edge="bottom" className="h-[200%] min-h-64" />

@@ -54,7 +54,7 @@ export const EpisodeRow = memo(function EpisodeRow({
 }: EpisodeRowProps): ReactNode {
   const { checkEpisode, uncheckEpisode } = useEpisodeActions(show);
   const { name, runtimeMinutes } = episode;
-  const airDate = formatAirDate(episode, isAired);
+  const airDateText = formatAirDate(episode, isAired);
 
   return (
     <View
@@ -70,7 +70,7 @@ export const EpisodeRow = memo(function EpisodeRow({
         aria-label={joinLabel(
           `${formatSeasonName(episode.season)} episode ${episode.episode}`,
           name,
-          airDate,
+          airDateText,
           runtimeMinutes && formatCount(runtimeMinutes, "minute"),
         )}
         onPress={() => (isMarked ? uncheckEpisode(episode) : checkEpisode(episode))}
@@ -92,7 +92,7 @@ export const EpisodeRow = memo(function EpisodeRow({
             {name}
           </Text>
           <Text variant="metadata" color={isAired ? "muted" : "watchlist"}>
-            {joinMetadata(airDate, runtimeMinutes && formatRuntime(runtimeMinutes))}
+            {joinMetadata(airDateText, runtimeMinutes && formatRuntime(runtimeMinutes))}
           </Text>
         </View>
         <Checkbox isAired={isAired} isMarked={isMarked} />

@@ -7,11 +7,11 @@ import { joinMetadata } from "@/lib/format-text";
 interface ProgressHeadline {
   label: string;
   title: string;
-  /** The same news in one line. */
+  /** `label` and `title` condensed to one line. */
   summary: string;
 }
 
-/** Says what comes next: an episode to watch, an air date, an announced season or nothing. */
+/** Describes what comes next: an episode to watch, an air date, an announced season or nothing. */
 export function getProgressHeadline(progress: ShowProgress, today: CalendarDate): ProgressHeadline {
   const { nextEpisode, announcedSeason, hasEnded, totalAired } = progress;
   if (nextEpisode) {

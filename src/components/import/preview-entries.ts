@@ -15,7 +15,7 @@ interface PreviewSection {
   entries: PreviewEntry[];
 }
 
-/** Returns the sections that have entries, starting with the one that needs the user. */
+/** Returns the sections that have entries, starting with the one that needs the user's input. */
 export function getPreviewSections({
   draft,
   plan,

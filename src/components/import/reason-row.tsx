@@ -18,7 +18,7 @@ interface ReasonRowProps {
   onPress?: () => void;
 }
 
-/** Something in the files that is not being imported, with the reason. */
+/** A file, row or title that the import omits, with the reason. */
 export function ReasonRow({ icon, name, reason, detail, onPress }: ReasonRowProps): ReactNode {
   const label = joinLabel(name, reason, detail);
   const content = (

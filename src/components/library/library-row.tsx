@@ -24,10 +24,11 @@ interface LibraryRowProps {
   item: LibraryItem;
 }
 
-function ItemRow({
-  item,
-  progressLabel,
-}: LibraryRowProps & { progressLabel?: string | null }): ReactNode {
+interface ItemRowProps extends LibraryRowProps {
+  progressLabel?: string | null;
+}
+
+function ItemRow({ item, progressLabel }: ItemRowProps): ReactNode {
   const openTitle = useOpenTitle();
   const { addToList, confirmRemoval } = useListActions();
   const otherList = getOtherList(item.list);

@@ -5,7 +5,7 @@ import { ParagraphPlaceholder } from "@/components/detail/placeholders";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 
 interface TitleDetailSkeletonProps {
-  /** Also stands for the list buttons and the rating. */
+  /** Adds blocks for the list buttons and the rating card. */
   hasActions: boolean;
 }
 

@@ -16,7 +16,7 @@ interface TitleRowProps {
   children: ReactNode;
   /** A badge or a date at the end of the pressable area. */
   detail?: ReactNode;
-  /** A control of its own, outside the pressable area so that VoiceOver can reach it. */
+  /** A separate control, outside the pressable area so that VoiceOver can reach it. */
   control?: ReactNode;
 }
 

@@ -8,7 +8,7 @@ import { POSTER_ASPECT_RATIO } from "./poster";
 import { POSTER_CARD_WIDTH } from "./poster-card";
 import { ROW_POSTER_WIDTH } from "./title-row";
 
-/** Stands for a list of `TitleRow`s. */
+/** The loading state of a list of `TitleRow`s. */
 export function TitleRowsSkeleton({ rowCount = 7 }: { rowCount?: number }): ReactNode {
   return (
     <Skeleton>
@@ -28,7 +28,7 @@ export function TitleRowsSkeleton({ rowCount = 7 }: { rowCount?: number }): Reac
   );
 }
 
-/** Stands for a `HorizontalList` of `PosterCard`s. */
+/** The loading state of a `HorizontalList` of `PosterCard`s. */
 export function PosterCardsSkeleton(): ReactNode {
   return (
     <Skeleton className="flex-row gap-3 overflow-hidden px-4">

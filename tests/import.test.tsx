@@ -26,8 +26,9 @@ async function openImport(file: BinaryFile): Promise<RenderedApp> {
   return app;
 }
 
-async function chooseFiles(): Promise<void> {
-  await pressButton("Choose files");
+/** Presses a button and waits until the next step accepts touches. */
+async function completeStep(buttonName: string | RegExp): Promise<void> {
+  await pressButton(buttonName);
   await advanceTime(2000);
 }
 
@@ -50,16 +51,16 @@ test("shows the instructions of a source", async () => {
 
 test("imports a Letterboxd archive into the Library", async () => {
   await openImport(createArchive(RATINGS_FILE));
-  await chooseFiles();
-  await pressButton("Import 2 titles");
+  await completeStep("Choose files");
+  await completeStep("Import 2 titles");
   await pressButton("Open Library");
   expect(screen.getByRole("button", { name: /^Arrival.*your rating 9/ })).toBeVisible();
 });
 
 test("Undo on the summary empties the library again", async () => {
   const app = await openImport(RATINGS_FILE);
-  await chooseFiles();
-  await pressButton("Import 2 titles");
+  await completeStep("Choose files");
+  await completeStep("Import 2 titles");
   expect(getTitles(app)).toEqual(["Alien", "Arrival"]);
   await pressButton("Undo");
   expect(getTitles(app)).toEqual([]);
@@ -69,7 +70,7 @@ test("lists a skipped row with its reason and location", async () => {
   await openImport(
     createFile("ratings.csv", "Const,Your Rating,Title,Title Type", "tt1,9,Portal,Video Game"),
   );
-  await chooseFiles();
+  await completeStep("Choose files");
   expect(
     screen.getByLabelText("Portal, Video games aren’t imported, Row 2 · ratings.csv"),
   ).toBeVisible();
@@ -77,7 +78,7 @@ test("lists a skipped row with its reason and location", async () => {
 
 test("imports an unmatched title that the user resolves by search", async () => {
   const app = await openImport(MISSPELLED_FILE);
-  await chooseFiles();
+  await completeStep("Choose files");
   await resolveMisspelledTitle();
   await pressButton("Import 1 title");
   expect(getTitles(app)).toEqual(["Arrival"]);
@@ -85,7 +86,7 @@ test("imports an unmatched title that the user resolves by search", async () => 
 
 test("asks before leaving discards the user's matches", async () => {
   await openImport(MISSPELLED_FILE);
-  await chooseFiles();
+  await completeStep("Choose files");
   await resolveMisspelledTitle();
   await goBack();
   expect(getAlert()?.title).toBe("Discard this import?");
@@ -98,7 +99,7 @@ test("leaves out custom lists when the user turns them off", async () => {
       createFile("lists/best.csv", "Position,Name,Year", "1,The Matrix,1999"),
     ),
   );
-  await chooseFiles();
+  await completeStep("Choose files");
   fireEvent(screen.getByRole("switch", { name: "Include my lists" }), "valueChange", false);
   await advanceTime();
   expect(screen.getByRole("button", { name: "Import 2 titles" })).toBeEnabled();
@@ -107,7 +108,7 @@ test("leaves out custom lists when the user turns them off", async () => {
 test("retries the look-ups that failed", async () => {
   const app = await openImport(RATINGS_FILE);
   app.catalog.setFault("server-error");
-  await chooseFiles();
+  await completeStep("Choose files");
   app.catalog.setFault("none");
   await pressButton("Try again");
   expect(await screen.findByRole("button", { name: "Import 2 titles" })).toBeVisible();
@@ -116,7 +117,7 @@ test("retries the look-ups that failed", async () => {
 test("Cancel during matching returns to the first step", async () => {
   const app = await openImport(RATINGS_FILE);
   app.catalog.setFault("late");
-  await chooseFiles();
+  await completeStep("Choose files");
   await pressButton("Cancel");
   await advanceTime(5000);
   expect(screen.getByText("Bring your history")).toBeVisible();
@@ -125,7 +126,7 @@ test("Cancel during matching returns to the first step", async () => {
 test("continues an import that started offline once the device is online", async () => {
   const app = await openImport(RATINGS_FILE);
   await app.setOnline(false);
-  await chooseFiles();
+  await completeStep("Choose files");
   expect(screen.getByText("Import needs a connection")).toBeVisible();
   await app.setOnline(true);
   expect(await screen.findByRole("button", { name: "Import 2 titles" })).toBeVisible();
@@ -134,22 +135,22 @@ test("continues an import that started offline once the device is online", async
 test("does not match titles until the pull from iCloud succeeds", async () => {
   const app = await openImport(RATINGS_FILE);
   app.cloud.setCondition("offline");
-  await chooseFiles();
+  await completeStep("Choose files");
   expect(screen.getByText("Couldn’t reach iCloud")).toBeVisible();
 });
 
 test("restores a Cuemark export without a connection", async () => {
   const app = await openImport(EXPORT_FILE);
   await app.setOnline(false);
-  await chooseFiles();
-  await pressButton("Continue anyway");
+  await completeStep("Choose files");
+  await completeStep("Continue anyway");
   await pressButton("Import 3 titles");
   expect(getTitles(app)).toEqual(["Arrival", "Heat", "Severance"]);
 });
 
 test("says that a newer export needs an update", async () => {
   await openImport(createFile("backup.json", JSON.stringify({ ...versionOneExport, version: 2 })));
-  await chooseFiles();
+  await completeStep("Choose files");
   expect(screen.getByText(/newer version of Cuemark. Update the app/)).toBeVisible();
 });
 
@@ -157,8 +158,8 @@ test("asks for the order of an ambiguous date and uses the answer", async () => 
   const app = await openImport(
     createFile("diary.csv", "Name,Year,Watched Date", "Arrival,2016,01/02/2024"),
   );
-  await chooseFiles();
-  await pressButton(/^Day first/);
+  await completeStep("Choose files");
+  await completeStep(/^Day first/);
   await pressButton("Import 1 title");
   expect(app.getStore().get(libraryItemsAtom).get("movie-329865")?.watchedAt).toBe("2024-02-01");
 });

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { IconButton } from "@/components/ui/icon-button";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { ScalePressable } from "@/components/ui/scale-pressable";
@@ -54,7 +55,7 @@ export const ContinueWatchingCard = memo(function ContinueWatchingCard({
       </ScalePressable>
       {/* A sibling of the card, because VoiceOver cannot reach a button inside another. */}
       {nextEpisode && (
-        <View className="absolute right-2 bottom-2">
+        <DoubleTapGuard actionKey={watchedCount} className="absolute right-2 bottom-2">
           <IconButton
             icon="check"
             color="accent"
@@ -62,7 +63,7 @@ export const ContinueWatchingCard = memo(function ContinueWatchingCard({
             accessibilityLabel={`Mark ${item.title} ${describeEpisode(nextEpisode)} watched`}
             onPress={() => markNextEpisode(nextEpisode)}
           />
-        </View>
+        </DoubleTapGuard>
       )}
     </View>
   );

@@ -1,6 +1,7 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { HorizontalList } from "@/components/ui/horizontal-list";
 import { Section } from "@/components/ui/section";
 import { inProgressShowsAtom } from "@/store/show-progress-atoms";
@@ -14,11 +15,13 @@ export function ContinueWatchingSection(): ReactNode {
   if (shows.length === 0) return null;
   return (
     <Section icon="play_circle" title="Continue watching">
-      <HorizontalList
-        items={shows}
-        getKey={({ item }) => item.key}
-        renderItem={(show) => <ContinueWatchingCard {...show} />}
-      />
+      <DoubleTapGuard actionKey={shows.length}>
+        <HorizontalList
+          items={shows}
+          getKey={({ item }) => item.key}
+          renderItem={(show) => <ContinueWatchingCard {...show} />}
+        />
+      </DoubleTapGuard>
     </Section>
   );
 }

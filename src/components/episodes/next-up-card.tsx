@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { Fade } from "@/components/ui/fade";
 import { Icon } from "@/components/ui/icon";
 import { ProgressBar } from "@/components/ui/progress-bar";
@@ -58,11 +59,13 @@ export function NextUpCard({ show }: NextUpCardProps): ReactNode {
           </Text>
         </View>
         {nextEpisode ? (
-          <Button
-            icon="check"
-            label={`Mark ${formatEpisodeCode(nextEpisode)} watched`}
-            onPress={() => markNextEpisode(nextEpisode)}
-          />
+          <DoubleTapGuard actionKey={watchedCount}>
+            <Button
+              icon="check"
+              label={`Mark ${formatEpisodeCode(nextEpisode)} watched`}
+              onPress={() => markNextEpisode(nextEpisode)}
+            />
+          </DoubleTapGuard>
         ) : (
           <View className="min-h-12 flex-row items-center justify-center gap-2 rounded-xl bg-raised px-3">
             <Icon name={progress.hasEnded ? "done_all" : "calendar_month"} color="muted" />

@@ -1,10 +1,10 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
-import { useDebouncedCallback } from "use-debounce";
 
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { Icon } from "@/components/ui/icon";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
@@ -16,8 +16,6 @@ import { joinLabel } from "@/lib/format-text";
 
 import { useEpisodeActions } from "./use-episode-actions";
 
-const DOUBLE_TAP_INTERVAL_MS = 300;
-
 interface SeasonActionProps {
   show: TitleSnapshot;
   season: SeasonChecklist;
@@ -26,23 +24,19 @@ interface SeasonActionProps {
 function SeasonAction({ show, season }: SeasonActionProps): ReactNode {
   const { markSeason, unmarkSeason } = useEpisodeActions(show);
   const isWatched = season.watchedCount === season.airedCount;
-  // The second tap of a double tap would unmark the whole season, earlier marks included.
-  const toggleWatched = useDebouncedCallback(
-    () => (isWatched ? unmarkSeason(season) : markSeason(season)),
-    DOUBLE_TAP_INTERVAL_MS,
-    { leading: true, trailing: false },
-  );
   return (
-    <Pressable
-      role="button"
-      onPress={toggleWatched}
-      className="min-h-11 flex-row items-center gap-2 self-start px-3.5 active:opacity-60"
-    >
-      <Icon name={isWatched ? "remove_done" : "done_all"} size={18} color="accent" />
-      <Text variant="callout" color="accent" className="shrink">
-        {isWatched ? "Mark season unwatched" : "Mark season watched"}
-      </Text>
-    </Pressable>
+    <DoubleTapGuard actionKey={isWatched}>
+      <Pressable
+        role="button"
+        onPress={() => (isWatched ? unmarkSeason(season) : markSeason(season))}
+        className="min-h-11 flex-row items-center gap-2 self-start px-3.5 active:opacity-60"
+      >
+        <Icon name={isWatched ? "remove_done" : "done_all"} size={18} color="accent" />
+        <Text variant="callout" color="accent" className="shrink">
+          {isWatched ? "Mark season unwatched" : "Mark season watched"}
+        </Text>
+      </Pressable>
+    </DoubleTapGuard>
   );
 }
 

@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import { useAtomValue, useStore } from "jotai";
 import { type ReactNode, useEffect } from "react";
 
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { RetryButton } from "@/components/ui/retry-button";
 import { confirmImport, undoImport } from "@/jobs/import/confirm-import";
 import { type ImportState, importStateAtom, resetImport } from "@/jobs/import/import-state";
@@ -80,7 +81,9 @@ export function ImportScreen(): ReactNode {
   return (
     <>
       <Stack.Screen options={{ title: "Import" }} />
-      <ImportStep state={state} />
+      <DoubleTapGuard actionKey={state.step} className="flex-1">
+        <ImportStep state={state} />
+      </DoubleTapGuard>
     </>
   );
 }

@@ -1,10 +1,11 @@
 import { useSegments } from "expo-router";
 import { useAtom } from "jotai";
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { Text } from "@/components/ui/text";
 import { TextButton } from "@/components/ui/text-button";
 import { SECOND_MS } from "@/core/dates/durations";
@@ -29,6 +30,7 @@ export function ActionToast(): ReactNode {
   const [toast, setToast] = useAtom(actionToastAtom);
   const { sideInset } = useContentLayout();
   const bottom = useBottomInset();
+  const [pressCount, setPressCount] = useState(0);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -37,24 +39,29 @@ export function ActionToast(): ReactNode {
     return () => clearTimeout(timeoutId);
   }, [toast, setToast]);
 
-  if (!toast) return null;
+  function runAction(): void {
+    setPressCount(pressCount + 1);
+    setToast(null);
+    toast?.action.onPress();
+  }
+
+  // The guard outlasts the toast, so that a second tap cannot reach the row beneath it.
   return (
-    <Animated.View
-      entering={FadeInDown.duration(180)}
-      style={{ position: "absolute", bottom, left: sideInset, right: sideInset }}
+    <DoubleTapGuard
+      actionKey={pressCount}
+      className="absolute min-h-16 justify-end"
+      style={{ bottom, left: sideInset, right: sideInset }}
     >
-      <View className="mx-5 mb-2.5 min-h-13 flex-row items-center gap-3 rounded-[26px] border border-border bg-overlay px-5 shadow-lg shadow-background">
-        <Text className="flex-1 py-2" numberOfLines={2}>
-          {toast.message}
-        </Text>
-        <TextButton
-          label={toast.action.label}
-          onPress={() => {
-            setToast(null);
-            toast.action.onPress();
-          }}
-        />
-      </View>
-    </Animated.View>
+      {toast && (
+        <Animated.View entering={FadeInDown.duration(180)}>
+          <View className="mx-5 mb-2.5 min-h-13 flex-row items-center gap-3 rounded-[26px] border border-border bg-overlay px-5 shadow-lg shadow-background">
+            <Text className="flex-1 py-2" numberOfLines={2}>
+              {toast.message}
+            </Text>
+            <TextButton label={toast.action.label} onPress={runAction} />
+          </View>
+        </Animated.View>
+      )}
+    </DoubleTapGuard>
   );
 }

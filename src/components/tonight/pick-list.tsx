@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { OffersAttribution } from "@/components/catalog/offers-attribution";
 import { Button } from "@/components/ui/button";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import type { Timestamp } from "@/core/dates/calendar-date";
 import type { TonightCandidate } from "@/core/recommendations/tonight-candidates";
@@ -39,7 +40,9 @@ export function PickList({ picks, now }: PickListProps): ReactNode {
 
   return (
     <View className="gap-3 px-4">
-      {firstPick && <FirstPickCard key={firstPick.item.key} pick={firstPick} now={now} />}
+      <DoubleTapGuard actionKey={firstPick?.item.key}>
+        {firstPick && <FirstPickCard key={firstPick.item.key} pick={firstPick} now={now} />}
+      </DoubleTapGuard>
       {otherPicks.map((pick) => (
         <PickRow key={pick.item.key} pick={pick} now={now} />
       ))}

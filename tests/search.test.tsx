@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "expo-router/testing-library";
+import { ScrollView } from "react-native";
 
 import { advanceTime } from "./support/clock";
 import { chooseMenuAction, pressButton, selectTab, typeInSearchBar } from "./support/interactions";
@@ -90,6 +91,14 @@ describe("results", () => {
     await renderSearch("amy adams");
     await pressButton(/^Amy Adams/);
     expect(screen).toHavePathname("/person/9273");
+  });
+
+  test("a new query scrolls the list to its top, below the header", async () => {
+    await renderSearch("the");
+    const list = screen.UNSAFE_getAllByType(ScrollView)[0]!;
+    fireEvent.scroll(list, { nativeEvent: { contentOffset: { x: 0, y: 500 } } });
+    await typeInSearchBar("star");
+    expect(list.instance.scrollTo).toHaveBeenLastCalledWith({ x: 0, y: -44, animated: false });
   });
 
   test("the Shows chip hides movies", async () => {

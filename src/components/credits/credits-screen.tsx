@@ -8,7 +8,7 @@ import { PersonRow } from "@/components/catalog/person-row";
 import { FailureScreen } from "@/components/detail/failure-screen";
 import { ChipRow, ChoiceChips, type Option } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
-import { ScreenList } from "@/components/ui/screen-list";
+import { SearchableList } from "@/components/ui/searchable-list";
 import { type CreditGroup, filterCredits } from "@/core/credits/filter-credits";
 import { formatRoles } from "@/core/credits/roles";
 import type { TitleRef } from "@/core/titles/title";
@@ -52,7 +52,8 @@ export function CreditsScreen({ titleRef }: { titleRef: TitleRef }): ReactNode {
   return (
     <>
       <Stack.Screen options={{ title: "Cast and crew", headerSearchBarOptions }} />
-      <ScreenList
+      <SearchableList
+        query={searchText}
         data={detail && filterCredits(detail.credits, group, query)}
         keyExtractor={(person) => String(person.personId)}
         renderItem={({ item }) => <PersonRow person={item} caption={formatRoles(item.roles)} />}

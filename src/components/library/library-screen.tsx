@@ -1,10 +1,10 @@
 import { router, Stack, useFocusEffect } from "expo-router";
-import { useAtomValue, useSetAtom } from "jotai";
+import { useAtom, useAtomValue, useSetAtom } from "jotai";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
-import { ScreenList } from "@/components/ui/screen-list";
+import { SearchableList } from "@/components/ui/searchable-list";
 import type { LibraryItem } from "@/core/library/library-item";
 import { useSearchBarOptions } from "@/hooks/use-search-bar-options";
 import {
@@ -42,7 +42,8 @@ function renderHeaderButtons(): ReactNode {
 
 export function LibraryScreen(): ReactNode {
   const items = useAtomValue(visibleItemsAtom);
-  const searchBarOptions = useSearchBarOptions("Search your library", useSetAtom(libraryQueryAtom));
+  const [query, setQuery] = useAtom(libraryQueryAtom);
+  const searchBarOptions = useSearchBarOptions("Search your library", setQuery);
   useFocusEffect(useSetAtom(selectNonEmptyListAtom));
 
   return (
@@ -53,7 +54,8 @@ export function LibraryScreen(): ReactNode {
           headerSearchBarOptions: { ...searchBarOptions, placement: "integratedButton" },
         }}
       />
-      <ScreenList
+      <SearchableList
+        query={query}
         data={items}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.mediaType}

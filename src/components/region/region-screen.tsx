@@ -8,7 +8,7 @@ import { View } from "react-native";
 import { getRegionsQueryOptions } from "@/catalog/regions";
 import { EmptyState } from "@/components/ui/empty-state";
 import { CheckRow } from "@/components/ui/row";
-import { ScreenList } from "@/components/ui/screen-list";
+import { SearchableList } from "@/components/ui/searchable-list";
 import { Separator } from "@/components/ui/separator";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
@@ -65,7 +65,8 @@ export function RegionScreen(): ReactNode {
   return (
     <>
       <Stack.Screen options={{ title: "Region", headerSearchBarOptions }} />
-      <ScreenList
+      <SearchableList
+        query={query}
         data={isPending ? [] : searchRegions(sortRegions(regions, firstRegion), query)}
         keyExtractor={(region) => region}
         renderItem={({ item: region }) => (

@@ -2,7 +2,7 @@ import { Stack } from "expo-router";
 import { type ReactNode, useRef, useState } from "react";
 import type { SearchBarCommands } from "react-native-screens";
 
-import { ScreenList } from "@/components/ui/screen-list";
+import { SearchableList } from "@/components/ui/searchable-list";
 import { getSearchResultKey } from "@/core/titles/search-result";
 import { useSearchBarOptions } from "@/hooks/use-search-bar-options";
 import { useSearchQuery } from "@/hooks/use-search-query";
@@ -39,7 +39,8 @@ export function SearchScreen(): ReactNode {
       <Stack.Screen
         options={{ headerSearchBarOptions: { ...searchBarOptions, ref: searchBarRef } }}
       />
-      <ScreenList
+      <SearchableList
+        query={query}
         data={search.results}
         keyExtractor={getSearchResultKey}
         getItemType={(result) => result.mediaType}

@@ -8,7 +8,7 @@ import { getProvidersQueryOptions } from "@/catalog/providers";
 import { CatalogFailureState } from "@/components/catalog/catalog-failure";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Notice } from "@/components/ui/notice";
-import { ScreenList } from "@/components/ui/screen-list";
+import { SearchableList } from "@/components/ui/searchable-list";
 import { createSearchMatcher, toSearchText } from "@/core/text/search-text";
 import { useCatalogClient } from "@/hooks/use-catalog-client";
 import { useLibraryWrite } from "@/hooks/use-library-write";
@@ -74,7 +74,8 @@ export function ServicesScreen(): ReactNode {
   return (
     <>
       <Stack.Screen options={{ title: "My services", headerSearchBarOptions }} />
-      <ScreenList
+      <SearchableList
+        query={query}
         data={providers?.filter(({ name }) => matchesQuery(toSearchText(name)))}
         keyExtractor={({ id }) => String(id)}
         renderItem={({ item }) => (

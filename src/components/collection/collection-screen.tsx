@@ -5,10 +5,10 @@ import { View } from "react-native";
 import { getCollectionQueryOptions } from "@/catalog/collections";
 import { BackdropScreen } from "@/components/detail/backdrop-screen";
 import { FailureScreen } from "@/components/detail/failure-screen";
-import { HeadingPlaceholder, ParagraphPlaceholder } from "@/components/detail/placeholders";
+import { HeadingSkeleton, ParagraphSkeleton } from "@/components/detail/text-skeletons";
 import { QuickAddRow } from "@/components/titles/quick-add-row";
 import { TitleRowsSkeleton } from "@/components/titles/title-skeletons";
-import { ExpandableText } from "@/components/ui/expandable-text";
+import { CollapsibleText } from "@/components/ui/collapsible-text";
 import { Section } from "@/components/ui/section";
 import { SkeletonBlock } from "@/components/ui/skeleton";
 import type { Collection } from "@/core/titles/collection";
@@ -24,7 +24,7 @@ function CollectionContent({ collection }: { collection: Collection }): ReactNod
       <CollectionProgress titles={titles} />
       {overview !== null && (
         <View className="px-4 pt-4">
-          <ExpandableText text={overview} />
+          <CollapsibleText text={overview} />
         </View>
       )}
       {titles.length > 0 && (
@@ -44,7 +44,7 @@ function CollectionSkeleton(): ReactNode {
       <View className="gap-4 px-4 pb-4">
         <SkeletonBlock className="h-4" />
         <SkeletonBlock className="h-12 rounded-xl" />
-        <ParagraphPlaceholder />
+        <ParagraphSkeleton />
       </View>
       <TitleRowsSkeleton rowCount={3} />
     </>
@@ -69,7 +69,7 @@ export function CollectionScreen({ collectionId }: { collectionId: number }): Re
     <BackdropScreen
       title={collection?.name ?? ""}
       artwork={collection}
-      heading={collection ? <CollectionHeading collection={collection} /> : <HeadingPlaceholder />}
+      heading={collection ? <CollectionHeading collection={collection} /> : <HeadingSkeleton />}
     >
       {collection ? <CollectionContent collection={collection} /> : <CollectionSkeleton />}
     </BackdropScreen>

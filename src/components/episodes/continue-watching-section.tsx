@@ -6,7 +6,7 @@ import { HorizontalList } from "@/components/ui/horizontal-list";
 import { Section } from "@/components/ui/section";
 import { inProgressShowsAtom } from "@/store/show-progress-atoms";
 
-import { ContinueWatchingCard } from "./continue-watching-card";
+import { InProgressShowCard } from "./in-progress-show-card";
 import { useStableShowOrder } from "./use-stable-show-order";
 
 /** Renders nothing unless a show has the status Watching. */
@@ -19,7 +19,7 @@ export function ContinueWatchingSection(): ReactNode {
         <HorizontalList
           items={shows}
           getKey={({ item }) => item.key}
-          renderItem={(show) => <ContinueWatchingCard {...show} />}
+          renderItem={(show) => <InProgressShowCard {...show} />}
         />
       </DoubleTapGuard>
     </Section>

@@ -10,7 +10,7 @@ import type { TitleSnapshot } from "@/core/titles/title";
 import { formatSeasonName } from "@/lib/format-progress";
 import { visibleProgressAtom } from "@/store/episode-tracker-atoms";
 
-import { EpisodeRow } from "./episode-row";
+import { EpisodeCheckRow } from "./episode-check-row";
 import { NextUpCard } from "./next-up-card";
 import { SeasonRow } from "./season-row";
 import { getTrackerRows, type TrackerRow } from "./tracker-rows";
@@ -36,7 +36,7 @@ export function SeasonList({ show, seasons, isRefreshing, onRetry }: SeasonListP
 
   function renderRow(row: TrackerRow): ReactElement {
     if (row.type === "episode")
-      return <EpisodeRow show={show} isLast={row.isLast} {...row.entry} />;
+      return <EpisodeCheckRow show={show} isLast={row.isLast} {...row.entry} />;
     const { season, isExpanded } = row;
     if (season.entries === null) {
       const name = formatSeasonName(season.season);

@@ -51,7 +51,7 @@ interface SeasonRowProps extends SeasonActionProps {
   onToggle: () => void;
 }
 
-/** The top of a season's card. While the season is expanded, its `EpisodeRow`s continue the card. */
+/** The top of a season's card. While the season is expanded, its `EpisodeCheckRow`s continue the card. */
 export function SeasonRow({ show, season, isExpanded, onToggle }: SeasonRowProps): ReactNode {
   const { watchedCount, airedCount } = season;
   const name = formatSeasonName(season.season);

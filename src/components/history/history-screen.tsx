@@ -19,7 +19,7 @@ import {
 } from "@/store/history-atoms";
 
 import { describeEntry } from "./describe-entry";
-import { HistoryRow } from "./history-row";
+import { HistoryEntryRow } from "./history-entry-row";
 import { NothingWatchedState } from "./nothing-watched-state";
 
 const INITIAL_QUERY: HistoryQuery = { mediaType: null, isUndatedOnly: false, pageCount: 1 };
@@ -45,7 +45,7 @@ export function HistoryScreen(): ReactNode {
             {entry.date === null ? "Date unknown" : formatRelativeDate(entry.date, today)}
           </Text>
         )}
-        <HistoryRow
+        <HistoryEntryRow
           entry={entry}
           control={
             <IconButton

@@ -16,7 +16,7 @@ import { useServices } from "@/lib/services";
 import { todayAtom } from "@/store/environment";
 import { setWatchDate } from "@/store/history-actions";
 
-import { HistoryRow } from "./history-row";
+import { HistoryEntryRow } from "./history-entry-row";
 
 export function WatchDateScreen({ entry }: { entry: HistoryEntry }): ReactNode {
   const { DateTimePicker } = useServices();
@@ -34,7 +34,7 @@ export function WatchDateScreen({ entry }: { entry: HistoryEntry }): ReactNode {
     <>
       <Stack.Screen options={{ title: "Watch date" }} />
       <ScreenScrollView>
-        <HistoryRow entry={entry} />
+        <HistoryEntryRow entry={entry} />
         <View className="gap-3 px-4 pt-2">
           <Card className="rounded-2xl p-1">
             <DateTimePicker

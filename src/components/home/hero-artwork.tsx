@@ -8,7 +8,7 @@ import Animated, {
 } from "react-native-reanimated";
 
 import { CatalogImage } from "@/components/catalog/catalog-image";
-import { POSTER_CARD_WIDTH } from "@/components/titles/poster-card";
+import { CARD_POSTER_WIDTH } from "@/components/titles/quick-add-card";
 import { Fade } from "@/components/ui/fade";
 import { useOverscrollStretch } from "@/hooks/use-overscroll-stretch";
 
@@ -51,7 +51,7 @@ function SlideBackdrop({ slide, index, pageOffset }: SlideBackdropProps): ReactN
             <CatalogImage
               kind="poster"
               path={posterPath}
-              width={POSTER_CARD_WIDTH}
+              width={CARD_POSTER_WIDTH}
               blurRadius={POSTER_BLUR_RADIUS}
             />
           }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { ContinueWatchingSection } from "@/components/episodes/continue-watching-section";
-import { UpcomingSection } from "@/components/upcoming/upcoming-section";
+import { NextReleasesSection } from "@/components/upcoming/next-releases-section";
 
 import { CollectionsSection } from "./collections-section";
 import { Hero } from "./hero";
@@ -20,7 +20,7 @@ export function HomeScreen(): ReactNode {
     >
       <ContinueWatchingSection />
       <HomePrompt feed={feed} />
-      <UpcomingSection />
+      <NextReleasesSection />
       <TopPicksSection topPicks={feed.topPicks} />
       <TrendingSection trending={feed.trending} mediaType="movie" />
       <TrendingSection trending={feed.trending} mediaType="tv" />

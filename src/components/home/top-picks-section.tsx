@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { RecommendationCard } from "@/components/recommendations/recommendation-card";
-import { PosterCardsSkeleton } from "@/components/titles/title-skeletons";
+import { QuickAddCardsSkeleton } from "@/components/titles/title-skeletons";
 import { HorizontalList } from "@/components/ui/horizontal-list";
 import { Section } from "@/components/ui/section";
 import type { Recommendation } from "@/core/recommendations/recommendation";
@@ -24,7 +24,7 @@ export function TopPicksSection({ topPicks }: { topPicks: FeedList<Recommendatio
       }}
     >
       {topPicks.items.length === 0 ? (
-        <PosterCardsSkeleton />
+        <QuickAddCardsSkeleton />
       ) : (
         <HorizontalList
           items={topPicks.items.slice(0, MAX_CARD_COUNT)}

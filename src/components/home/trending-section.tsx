@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
-import { PosterCard } from "@/components/titles/poster-card";
-import { PosterCardsSkeleton } from "@/components/titles/title-skeletons";
+import { QuickAddCard } from "@/components/titles/quick-add-card";
+import { QuickAddCardsSkeleton } from "@/components/titles/title-skeletons";
 import { HorizontalList } from "@/components/ui/horizontal-list";
 import { Section } from "@/components/ui/section";
 import { getGenreNames } from "@/core/titles/genres";
@@ -23,13 +23,13 @@ export function TrendingSection({ trending, mediaType }: TrendingSectionProps): 
   return (
     <Section icon={mediaType} title={HEADINGS[mediaType]}>
       {trending.isLoading ? (
-        <PosterCardsSkeleton />
+        <QuickAddCardsSkeleton />
       ) : (
         <HorizontalList
           items={titles}
           getKey={getTitleKey}
           renderItem={(title) => (
-            <PosterCard title={title} caption={getGenreNames(title.genreIds)[0]} />
+            <QuickAddCard title={title} caption={getGenreNames(title.genreIds)[0]} />
           )}
         />
       )}

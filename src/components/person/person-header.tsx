@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Portrait } from "@/components/catalog/portrait";
-import { ParagraphPlaceholder } from "@/components/detail/placeholders";
-import { ExpandableText } from "@/components/ui/expandable-text";
+import { ParagraphSkeleton } from "@/components/detail/text-skeletons";
+import { CollapsibleText } from "@/components/ui/collapsible-text";
 import { SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import type { PersonDetail } from "@/core/credits/person";
@@ -46,12 +46,12 @@ export function PersonHeader({ person, watchedCount }: PersonHeaderProps): React
           </Text>
         )}
       </View>
-      {person.biography !== null && <ExpandableText text={person.biography} />}
+      {person.biography !== null && <CollapsibleText text={person.biography} />}
     </View>
   );
 }
 
-export function PersonHeaderPlaceholder(): ReactNode {
+export function PersonHeaderSkeleton(): ReactNode {
   return (
     <View className="gap-4 px-4">
       <View className="items-center gap-2">
@@ -63,7 +63,7 @@ export function PersonHeaderPlaceholder(): ReactNode {
         <SkeletonBlock className="w-36" />
         <SkeletonBlock className="h-3 w-28" />
       </View>
-      <ParagraphPlaceholder />
+      <ParagraphSkeleton />
     </View>
   );
 }

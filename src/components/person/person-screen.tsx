@@ -21,7 +21,7 @@ import { useCatalogClient } from "@/hooks/use-catalog-client";
 import { libraryItemsAtom } from "@/store/library-atoms";
 
 import { FilmographyRow } from "./filmography-row";
-import { PersonHeader, PersonHeaderPlaceholder } from "./person-header";
+import { PersonHeader, PersonHeaderSkeleton } from "./person-header";
 
 /** The scroll offset at which the person's name passes under the navigation header. */
 const NAME_SCROLL_OFFSET = 130;
@@ -66,7 +66,7 @@ export function PersonScreen({ personId }: { personId: number }): ReactNode {
           watchedCount={countWatchedTitles(person.filmography, libraryItems)}
         />
       ) : (
-        <PersonHeaderPlaceholder />
+        <PersonHeaderSkeleton />
       )}
       <Section icon="movie" title="Filmography">
         <ChipRow>

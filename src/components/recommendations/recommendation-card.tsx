@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { PosterCard } from "@/components/titles/poster-card";
+import { QuickAddCard } from "@/components/titles/quick-add-card";
 import type { TitleSummary } from "@/core/titles/title";
 
 import { useNotInterestedItem } from "./use-not-interested-item";
@@ -13,5 +13,5 @@ interface RecommendationCardProps {
 /** A poster card whose menus also offer "Not interested". */
 export function RecommendationCard({ title, caption }: RecommendationCardProps): ReactNode {
   const notInterestedItem = useNotInterestedItem(title);
-  return <PosterCard title={title} caption={caption} extraMenuItems={[notInterestedItem]} />;
+  return <QuickAddCard title={title} caption={caption} extraMenuItems={[notInterestedItem]} />;
 }

@@ -10,7 +10,7 @@ import { useSearchQuery } from "@/hooks/use-search-query";
 import { SearchFilters } from "./search-filters";
 import { SearchFooter } from "./search-footer";
 import { SearchPlaceholder } from "./search-placeholder";
-import { SearchResultItem } from "./search-result-item";
+import { TitleOrPersonRow } from "./title-or-person-row";
 import { type SearchResultType, useSearchResults } from "./use-search-results";
 
 export function SearchScreen(): ReactNode {
@@ -44,7 +44,7 @@ export function SearchScreen(): ReactNode {
         data={search.results}
         keyExtractor={getSearchResultKey}
         getItemType={(result) => result.mediaType}
-        renderItem={({ item }) => <SearchResultItem result={item} />}
+        renderItem={({ item }) => <TitleOrPersonRow result={item} />}
         onEndReached={search.paging === "automatic" ? search.loadNextPage : undefined}
         ListHeaderComponent={
           query === null ? null : (

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { PosterCard } from "@/components/titles/poster-card";
+import { QuickAddCard } from "@/components/titles/quick-add-card";
 import { HorizontalList } from "@/components/ui/horizontal-list";
 import { Section } from "@/components/ui/section";
 import { getTitleKey, type TitleSummary } from "@/core/titles/title";
@@ -12,7 +12,7 @@ export function RelatedSection({ titles }: { titles: readonly TitleSummary[] }):
       <HorizontalList
         items={titles}
         getKey={getTitleKey}
-        renderItem={(title) => <PosterCard title={title} />}
+        renderItem={(title) => <QuickAddCard title={title} />}
       />
     </Section>
   );

@@ -7,7 +7,7 @@ import { getTitleDetailQueryOptions } from "@/catalog/title-detail";
 import { CatalogFailureNotice } from "@/components/catalog/catalog-failure";
 import { BackdropScreen } from "@/components/detail/backdrop-screen";
 import { FailureScreen } from "@/components/detail/failure-screen";
-import { HeadingPlaceholder } from "@/components/detail/placeholders";
+import { HeadingSkeleton } from "@/components/detail/text-skeletons";
 import { EpisodesButton } from "@/components/episodes/episodes-button";
 import type { TitleRef } from "@/core/titles/title";
 import { useCatalogClient } from "@/hooks/use-catalog-client";
@@ -40,7 +40,7 @@ export function TitleDetailScreen({ titleRef }: { titleRef: TitleRef }): ReactNo
     <BackdropScreen
       title={title?.title ?? ""}
       artwork={title && { ...title, posterWidth: preview?.posterWidth }}
-      heading={title ? <TitleHeading title={title} /> : <HeadingPlaceholder />}
+      heading={title ? <TitleHeading title={title} /> : <HeadingSkeleton />}
     >
       <Stack.Screen
         options={{

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { ParagraphPlaceholder } from "@/components/detail/placeholders";
+import { ParagraphSkeleton } from "@/components/detail/text-skeletons";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 
 interface TitleDetailSkeletonProps {
@@ -22,7 +22,7 @@ export function TitleDetailSkeleton({ hasActions }: TitleDetailSkeletonProps): R
         </View>
       )}
       <View className="pt-2">
-        <ParagraphPlaceholder />
+        <ParagraphSkeleton />
       </View>
       <SkeletonBlock className="mt-7 h-5 w-2/5" />
       <SkeletonBlock className="mt-4 h-48 rounded-xl" />

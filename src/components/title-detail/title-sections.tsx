@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { ExpandableText } from "@/components/ui/expandable-text";
+import { CollapsibleText } from "@/components/ui/collapsible-text";
 import type { TitleDetail } from "@/core/titles/title-detail";
 
 import { CollectionBanner } from "./collection-banner";
@@ -15,7 +15,7 @@ export function TitleSections({ detail }: { detail: TitleDetail }): ReactNode {
   return (
     <>
       <View className="px-4 pt-2">
-        <ExpandableText text={detail.overview ?? "This title has no overview yet."} />
+        <CollapsibleText text={detail.overview ?? "This title has no overview yet."} />
       </View>
       <OffersSection detail={detail} />
       <TrailersSection detail={detail} />

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 
 import { POSTER_ASPECT_RATIO } from "./poster";
-import { POSTER_CARD_WIDTH } from "./poster-card";
+import { CARD_POSTER_WIDTH } from "./quick-add-card";
 import { ROW_POSTER_WIDTH } from "./title-row";
 
 /** The loading state of a list of `TitleRow`s. */
@@ -28,15 +28,15 @@ export function TitleRowsSkeleton({ rowCount = 7 }: { rowCount?: number }): Reac
   );
 }
 
-/** The loading state of a `HorizontalList` of `PosterCard`s. */
-export function PosterCardsSkeleton(): ReactNode {
+/** The loading state of a `HorizontalList` of `QuickAddCard`s. */
+export function QuickAddCardsSkeleton(): ReactNode {
   return (
     <Skeleton className="flex-row gap-3 overflow-hidden px-4">
       {range(6).map((index) => (
-        <View key={index} style={{ width: POSTER_CARD_WIDTH }}>
+        <View key={index} style={{ width: CARD_POSTER_WIDTH }}>
           <SkeletonBlock
             className="rounded-xl"
-            style={{ height: POSTER_CARD_WIDTH / POSTER_ASPECT_RATIO }}
+            style={{ height: CARD_POSTER_WIDTH / POSTER_ASPECT_RATIO }}
           />
           <SkeletonBlock className="mt-3 w-4/5" />
           <SkeletonBlock className="mt-2 h-3 w-1/2" />

@@ -3,7 +3,7 @@ import { Pressable, type PressableProps } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 
 const PRESSED_SCALE = 0.97;
-const SPRING_CONFIG = { duration: 200, dampingRatio: 0.8 };
+const PRESS_SPRING = { duration: 200, dampingRatio: 0.8 };
 
 interface ScalePressableProps extends PressableProps {
   children: ReactNode;
@@ -18,10 +18,10 @@ export function ScalePressable({ children, onPressIn, ...props }: ScalePressable
       role="button"
       {...props}
       onPressIn={(event) => {
-        scale.set(withSpring(PRESSED_SCALE, SPRING_CONFIG));
+        scale.set(withSpring(PRESSED_SCALE, PRESS_SPRING));
         onPressIn?.(event);
       }}
-      onPressOut={() => scale.set(withSpring(1, SPRING_CONFIG))}
+      onPressOut={() => scale.set(withSpring(1, PRESS_SPRING))}
     >
       <Animated.View style={scaleStyle}>{children}</Animated.View>
     </Pressable>

@@ -10,7 +10,7 @@ import ReanimatedSwipeable, {
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 
-const ACTION_WIDTH = 88;
+const ACTION_BUTTON_WIDTH = 88;
 
 const FILL_CLASS_NAMES = {
   watchlist: "bg-watchlist-solid",
@@ -90,7 +90,7 @@ export function SwipeRow({
 
   function renderActions(): ReactNode {
     return (
-      <View className="flex-row" style={{ width: actions.length * ACTION_WIDTH }}>
+      <View className="flex-row" style={{ width: actions.length * ACTION_BUTTON_WIDTH }}>
         {isSwiped &&
           actions.map((action) => (
             <SwipeActionButton
@@ -110,7 +110,7 @@ export function SwipeRow({
     <ReanimatedSwipeable
       ref={swipeableRef}
       overshootRight={false}
-      rightThreshold={ACTION_WIDTH / 2}
+      rightThreshold={ACTION_BUTTON_WIDTH / 2}
       renderRightActions={renderActions}
       onSwipeableOpenStartDrag={() => setSwipedItemKey(itemKey)}
       onSwipeableClose={() => closeRow(itemKey)}

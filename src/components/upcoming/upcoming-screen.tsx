@@ -16,7 +16,7 @@ import { formatCount } from "@/lib/format-text";
 import { todayAtom } from "@/store/environment";
 import { upcomingReleasesAtom } from "@/store/upcoming-atoms";
 
-import { UpcomingRow } from "./upcoming-row";
+import { ReleaseRow } from "./release-row";
 
 interface DateHeadingProps {
   date: CalendarDate;
@@ -51,7 +51,7 @@ export function UpcomingScreen(): ReactNode {
         renderItem={({ item: release, index }) => (
           <View>
             {release.date !== releases[index - 1]?.date && <DateHeading date={release.date} />}
-            <UpcomingRow release={release} />
+            <ReleaseRow release={release} />
           </View>
         )}
         ListHeaderComponent={

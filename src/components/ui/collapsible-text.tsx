@@ -13,7 +13,7 @@ function truncateAtWord(text: string): string {
 }
 
 /** Truncates by length instead of by measured lines, so the layout is final in the first frame. */
-export function ExpandableText({ text }: { text: string }): ReactNode {
+export function CollapsibleText({ text }: { text: string }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   if (text.length <= MAX_UNCOLLAPSED_LENGTH) return <Text color="secondary">{text}</Text>;
   return (

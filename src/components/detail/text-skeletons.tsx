@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { SkeletonBlock } from "@/components/ui/skeleton";
 
-export function HeadingPlaceholder(): ReactNode {
+export function HeadingSkeleton(): ReactNode {
   return (
     <View className="gap-2.5">
       <SkeletonBlock className="h-9 w-3/5 rounded-lg" />
@@ -13,7 +13,7 @@ export function HeadingPlaceholder(): ReactNode {
   );
 }
 
-export function ParagraphPlaceholder(): ReactNode {
+export function ParagraphSkeleton(): ReactNode {
   return (
     <View className="gap-2.25 py-1">
       <SkeletonBlock />

@@ -18,7 +18,7 @@ import { useEpisodeActions } from "./use-episode-actions";
 
 const CARD_WIDTH = 240;
 
-export const ContinueWatchingCard = memo(function ContinueWatchingCard({
+export const InProgressShowCard = memo(function InProgressShowCard({
   item,
   progress,
 }: LibraryShow): ReactNode {

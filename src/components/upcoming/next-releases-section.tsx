@@ -9,12 +9,12 @@ import { formatRelativeDate } from "@/lib/format-date";
 import { todayAtom } from "@/store/environment";
 import { upcomingReleasesAtom } from "@/store/upcoming-atoms";
 
-import { UpcomingRow } from "./upcoming-row";
+import { ReleaseRow } from "./release-row";
 
 const MAX_ROW_COUNT = 3;
 
 /** Shows the next release of the first few titles, and nothing if no release is known. */
-export function UpcomingSection(): ReactNode {
+export function NextReleasesSection(): ReactNode {
   const releases = useAtomValue(upcomingReleasesAtom);
   const today = useAtomValue(todayAtom);
   if (releases.length === 0) return null;
@@ -32,7 +32,7 @@ export function UpcomingSection(): ReactNode {
     >
       <View>
         {nextReleases.map((release) => (
-          <UpcomingRow
+          <ReleaseRow
             key={release.item.key}
             release={release}
             dateLabel={formatRelativeDate(release.date, today)}

@@ -16,13 +16,13 @@ function describeRelease({ episodes }: UpcomingRelease): string {
   return joinMetadata(code, firstEpisode.season === 1 ? "Series premiere" : "Season premiere");
 }
 
-interface UpcomingRowProps {
+interface ReleaseRowProps {
   release: UpcomingRelease;
   /** When the release is due, shown at the end of the row. */
   dateLabel?: string;
 }
 
-export function UpcomingRow({ release, dateLabel }: UpcomingRowProps): ReactNode {
+export function ReleaseRow({ release, dateLabel }: ReleaseRowProps): ReactNode {
   const openTitle = useOpenTitle();
   const description = describeRelease(release);
   return (

@@ -19,9 +19,9 @@ import { QuickAddButton } from "./quick-add-button";
 import { PREVIEW_CARD_SIZE, TitlePreviewCard } from "./title-preview-card";
 import { useListMenuItems } from "./use-list-menu-items";
 
-export const POSTER_CARD_WIDTH = 124;
+export const CARD_POSTER_WIDTH = 124;
 
-interface PosterCardProps {
+interface QuickAddCardProps {
   title: TitlePreview;
   /** Defaults to the year and type. */
   caption?: string;
@@ -29,7 +29,7 @@ interface PosterCardProps {
 }
 
 /** A poster that opens Title Detail, with quick-add, and a preview and menu on a long press. */
-export function PosterCard({ title, caption, extraMenuItems }: PosterCardProps): ReactNode {
+export function QuickAddCard({ title, caption, extraMenuItems }: QuickAddCardProps): ReactNode {
   const list = useLibraryItem(title)?.list;
   const setPressedTitle = useSetAtom(pressedTitleAtom);
   const menuItems = [...useListMenuItems(title), ...(extraMenuItems ?? [])];
@@ -37,15 +37,15 @@ export function PosterCard({ title, caption, extraMenuItems }: PosterCardProps):
     caption ?? joinMetadata(title.releaseYear, MEDIA_TYPE_LABELS[title.mediaType]);
 
   return (
-    <View style={{ width: POSTER_CARD_WIDTH }}>
+    <View style={{ width: CARD_POSTER_WIDTH }}>
       <Link href={getTitlePath(title)} asChild>
         <Link.Trigger>
           <ScalePressable
             aria-label={joinLabel(title.title, captionText, list && LIST_LABELS[list])}
-            onPressIn={() => setPressedTitle({ ...title, posterWidth: POSTER_CARD_WIDTH })}
+            onPressIn={() => setPressedTitle({ ...title, posterWidth: CARD_POSTER_WIDTH })}
           >
             <View>
-              <Poster title={title} width={POSTER_CARD_WIDTH} />
+              <Poster title={title} width={CARD_POSTER_WIDTH} />
               <View className="absolute top-3 left-2 rounded-full bg-background">
                 <ListBadge list={list} />
               </View>

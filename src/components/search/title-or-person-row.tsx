@@ -5,7 +5,7 @@ import { QuickAddRow } from "@/components/titles/quick-add-row";
 import type { SearchResult } from "@/core/titles/search-result";
 import { joinMetadata } from "@/lib/format-text";
 
-export function SearchResultItem({ result }: { result: SearchResult }): ReactNode {
+export function TitleOrPersonRow({ result }: { result: SearchResult }): ReactNode {
   if (result.mediaType !== "person") return <QuickAddRow title={result} />;
   const caption = joinMetadata(result.knownForDepartment, result.knownForTitles.join(", "));
   return <PersonRow person={result} caption={caption} />;

@@ -9,12 +9,12 @@ import { joinLabel } from "@/lib/format-text";
 
 import { describeEntry } from "./describe-entry";
 
-interface HistoryRowProps {
+interface HistoryEntryRowProps {
   entry: HistoryEntry;
   control?: ReactNode;
 }
 
-export function HistoryRow({ entry, control }: HistoryRowProps): ReactNode {
+export function HistoryEntryRow({ entry, control }: HistoryEntryRowProps): ReactNode {
   const { item } = entry;
   const openTitle = useOpenTitle();
   return (

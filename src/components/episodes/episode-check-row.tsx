@@ -38,20 +38,20 @@ function formatAirDate({ airDate }: Episode, isAired: boolean): string {
   return isAired ? formatDate(airDate) : `Airs ${formatDate(airDate)}`;
 }
 
-interface EpisodeRowProps extends CheckboxProps {
+interface EpisodeCheckRowProps extends CheckboxProps {
   show: TitleSnapshot;
   episode: Episode;
   /** The last row of a season closes its card. */
   isLast: boolean;
 }
 
-export const EpisodeRow = memo(function EpisodeRow({
+export const EpisodeCheckRow = memo(function EpisodeCheckRow({
   show,
   episode,
   isAired,
   isMarked,
   isLast,
-}: EpisodeRowProps): ReactNode {
+}: EpisodeCheckRowProps): ReactNode {
   const { checkEpisode, uncheckEpisode } = useEpisodeActions(show);
   const { name, runtimeMinutes } = episode;
   const airDateText = formatAirDate(episode, isAired);

@@ -12,9 +12,9 @@ import {
   pressButton,
   pressElement,
 } from "./support/interactions";
-import { DARK } from "./support/record-fixtures";
 import { renderApp } from "./support/render-app";
 import { saveSeasons } from "./support/show-device";
+import { DARK } from "./support/title-fixtures";
 
 const SEVERANCE_PATH = "/episodes/95396";
 const DARK_PATH = "/episodes/70523";

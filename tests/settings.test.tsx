@@ -10,8 +10,8 @@ import {
   selectTab,
 } from "./support/interactions";
 import { getLibraryTitles } from "./support/library-rows";
-import { HEAT } from "./support/record-fixtures";
 import { renderApp } from "./support/render-app";
+import { HEAT } from "./support/title-fixtures";
 
 function expectRowValue(label: string, value: string): void {
   const row = screen.getByRole("button", { name: label });

@@ -9,9 +9,10 @@ import { answerAlert } from "./support/alerts";
 import { advanceTime } from "./support/clock";
 import { pressButton, selectTab } from "./support/interactions";
 import { getLibraryTitles } from "./support/library-rows";
-import { ARRIVAL, createMarkChanges, DARK } from "./support/record-fixtures";
+import { createMarkChanges } from "./support/record-fixtures";
 import { renderApp, type RenderedApp } from "./support/render-app";
 import { TestDevice } from "./support/test-device";
+import { ARRIVAL, DARK } from "./support/title-fixtures";
 
 /** Launches the app with one title that has not been uploaded. */
 function renderWithCondition(condition: CloudCondition, path = "/settings"): Promise<RenderedApp> {

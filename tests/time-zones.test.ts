@@ -4,10 +4,10 @@ import { createHistoryAtom } from "@/store/history-atoms";
 import { showProgressAtom } from "@/store/show-progress-atoms";
 
 import { createDatedSeason, createEpisode } from "./support/episode-fixtures";
-import { DARK } from "./support/record-fixtures";
 import { createShowDevice } from "./support/show-device";
 import { TestDevice } from "./support/test-device";
 import { restoreTimeZone, setTimeZone } from "./support/time-zone";
+import { DARK } from "./support/title-fixtures";
 
 afterEach(restoreTimeZone);
 

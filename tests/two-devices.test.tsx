@@ -17,9 +17,9 @@ import {
   navigateTo,
 } from "./support/interactions";
 import { getLibraryTitles } from "./support/library-rows";
-import { ARRIVAL } from "./support/record-fixtures";
 import { renderApp } from "./support/render-app";
 import { TestDevice } from "./support/test-device";
+import { ARRIVAL } from "./support/title-fixtures";
 
 const UPLOAD_DELAY_MS = 2 * SECOND_MS;
 

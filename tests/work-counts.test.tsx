@@ -9,8 +9,9 @@ import { writeRecords } from "@/store/write-records";
 import { advanceTime } from "./support/clock";
 import { chooseMenuAction, pressButton, selectTab, typeInSearchBar } from "./support/interactions";
 import { getLibraryTitles } from "./support/library-rows";
-import { ARRIVAL, createMarkChanges, DARK } from "./support/record-fixtures";
+import { createMarkChanges } from "./support/record-fixtures";
 import { renderApp } from "./support/render-app";
+import { ARRIVAL, DARK } from "./support/title-fixtures";
 
 // Counts the renders of the Library's rows.
 jest.mock("@/components/ui/swipe-row", () => ({

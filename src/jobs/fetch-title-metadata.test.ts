@@ -3,10 +3,9 @@ import { listEpisodes } from "@/core/episodes/episode-list";
 import { saveTitleMetadata } from "@/store/save-title-metadata";
 
 import { createCatalogStandIn } from "../../dev/catalog/catalog-stand-in";
-import { ARRIVAL, DARK } from "../../tests/support/record-fixtures";
 import { createStubCatalog } from "../../tests/support/stub-catalog";
 import { TestDevice } from "../../tests/support/test-device";
-import { createItem } from "../../tests/support/title-fixtures";
+import { ARRIVAL, createItem, DARK } from "../../tests/support/title-fixtures";
 import { fetchItemMetadata, fetchShowMetadata } from "./fetch-title-metadata";
 
 const ONE_PIECE_ID = 37854;

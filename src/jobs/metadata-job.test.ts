@@ -8,10 +8,9 @@ import { showProgressAtom } from "@/store/show-progress-atoms";
 import { titleMetadataAtom, titleMetadataLookupAtom } from "@/store/title-metadata-atoms";
 
 import { type CatalogStandIn, createCatalogStandIn } from "../../dev/catalog/catalog-stand-in";
-import { ARRIVAL, DARK } from "../../tests/support/record-fixtures";
 import { createStubCatalog } from "../../tests/support/stub-catalog";
 import { TestDevice } from "../../tests/support/test-device";
-import { createTitle } from "../../tests/support/title-fixtures";
+import { ARRIVAL, createTitle, DARK } from "../../tests/support/title-fixtures";
 import { startMetadataJob } from "./metadata-job";
 
 const GENERATED_MOVIES = range(160).map((index) => createTitle(9_000_000 + index));

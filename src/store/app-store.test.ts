@@ -1,5 +1,6 @@
-import { ARRIVAL, createMarkChanges, DARK, HEAT } from "../../tests/support/record-fixtures";
+import { createMarkChanges } from "../../tests/support/record-fixtures";
 import { TestDevice } from "../../tests/support/test-device";
+import { ARRIVAL, DARK, HEAT } from "../../tests/support/title-fixtures";
 import { addTitles } from "./library-actions";
 import { episodeMarksAtom } from "./library-atoms";
 import { pendingCountAtom } from "./pending-records";

@@ -4,8 +4,8 @@ import type { LibraryItem } from "@/core/library/library-item";
 import { getTitleKey } from "@/core/titles/title";
 
 import { createAiredSeason, createEpisode } from "../../tests/support/episode-fixtures";
-import { DARK } from "../../tests/support/record-fixtures";
 import { createShowDevice, saveSeasons } from "../../tests/support/show-device";
+import { DARK } from "../../tests/support/title-fixtures";
 import type { AppStore } from "./app-store";
 import { markEpisode, markEpisodes, setShowStopped, unmarkEpisodes } from "./episode-actions";
 import { checklistAtom } from "./episode-tracker-atoms";

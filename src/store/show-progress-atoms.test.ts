@@ -8,9 +8,9 @@ import {
   TODAY,
   TOMORROW,
 } from "../../tests/support/episode-fixtures";
-import { DARK } from "../../tests/support/record-fixtures";
 import { createShowDevice, saveSeasons } from "../../tests/support/show-device";
 import { syncInOrder, TestDevice } from "../../tests/support/test-device";
+import { DARK } from "../../tests/support/title-fixtures";
 import { todayAtom } from "./environment";
 import { markEpisode, setShowStopped } from "./episode-actions";
 import { libraryStorageAtom } from "./library-atoms";

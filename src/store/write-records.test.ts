@@ -1,7 +1,8 @@
 import { createRatingChange } from "@/core/records/record-changes";
 
-import { ARRIVAL, createMarkChanges, DARK, HEAT } from "../../tests/support/record-fixtures";
+import { createMarkChanges } from "../../tests/support/record-fixtures";
 import { StorageWriteError, TestDevice } from "../../tests/support/test-device";
+import { ARRIVAL, DARK, HEAT } from "../../tests/support/title-fixtures";
 import { addTitle, addTitles, rateTitle } from "./library-actions";
 import { libraryItemAtom, markRevisionAtom } from "./library-atoms";
 import { writeRecords } from "./write-records";

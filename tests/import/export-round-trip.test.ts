@@ -30,8 +30,9 @@ import { writeRecords } from "@/store/write-records";
 
 import versionOneExport from "../fixtures/library-export-v1.json";
 import { readLines } from "../support/import-fixtures";
-import { createMarkChanges, DARK } from "../support/record-fixtures";
+import { createMarkChanges } from "../support/record-fixtures";
 import { createSyncedDevices, syncInOrder, TestDevice } from "../support/test-device";
+import { DARK } from "../support/title-fixtures";
 
 const PARAMETERS = { seed: 2718, numRuns: 60 };
 /** Few ids, so that movies and shows often share one. */

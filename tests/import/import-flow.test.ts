@@ -14,9 +14,9 @@ import { episodeMarksAtom, libraryItemsAtom } from "@/store/library-atoms";
 
 import { type CatalogStandIn, createCatalogStandIn } from "../../dev/catalog/catalog-stand-in";
 import { createFile, toPickedFile } from "../support/import-fixtures";
-import { ARRIVAL } from "../support/record-fixtures";
 import { createStubCatalog } from "../support/stub-catalog";
 import { START_TIME, TestDevice } from "../support/test-device";
+import { ARRIVAL } from "../support/title-fixtures";
 
 const BREAKING_BAD_ID = 1396;
 const RATINGS_FILE = createFile(

@@ -2,35 +2,7 @@ import { range } from "es-toolkit";
 
 import type { RecordChange } from "@/core/records/record";
 import { createMarkChange } from "@/core/records/record-changes";
-import type { TitleSnapshot } from "@/core/titles/title";
 import type { CloudRecord, CloudStore } from "@/sync/cloud-store";
-
-export const ARRIVAL: TitleSnapshot = {
-  mediaType: "movie",
-  tmdbId: 329865,
-  title: "Arrival",
-  posterPath: "/arrival.jpg",
-  releaseYear: 2016,
-  voteAverage: 7.6,
-};
-
-export const HEAT: TitleSnapshot = {
-  mediaType: "movie",
-  tmdbId: 949,
-  title: "Heat",
-  posterPath: null,
-  releaseYear: 1995,
-  voteAverage: 7.9,
-};
-
-export const DARK: TitleSnapshot = {
-  mediaType: "tv",
-  tmdbId: 70523,
-  title: "Dark",
-  posterPath: "/dark.jpg",
-  releaseYear: 2017,
-  voteAverage: 8.4,
-};
 
 /** Returns the changes that mark episodes 1 to `episodeCount` of season 1. */
 export function createMarkChanges(tmdbId: number, episodeCount: number): RecordChange[] {

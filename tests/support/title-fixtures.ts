@@ -1,6 +1,38 @@
 import type { LibraryItem } from "@/core/library/library-item";
-import { getTitleKey, type TitleSummary, toTitleSnapshot } from "@/core/titles/title";
+import {
+  getTitleKey,
+  type TitleSnapshot,
+  type TitleSummary,
+  toTitleSnapshot,
+} from "@/core/titles/title";
 import type { TitleMetadata } from "@/core/titles/title-metadata";
+
+export const ARRIVAL: TitleSnapshot = {
+  mediaType: "movie",
+  tmdbId: 329865,
+  title: "Arrival",
+  posterPath: "/arrival.jpg",
+  releaseYear: 2016,
+  voteAverage: 7.6,
+};
+
+export const HEAT: TitleSnapshot = {
+  mediaType: "movie",
+  tmdbId: 949,
+  title: "Heat",
+  posterPath: null,
+  releaseYear: 1995,
+  voteAverage: 7.9,
+};
+
+export const DARK: TitleSnapshot = {
+  mediaType: "tv",
+  tmdbId: 70523,
+  title: "Dark",
+  posterPath: "/dark.jpg",
+  releaseYear: 2017,
+  voteAverage: 8.4,
+};
 
 export function createTitle(tmdbId: number, overrides: Partial<TitleSummary> = {}): TitleSummary {
   return {

@@ -4,14 +4,9 @@ import { episodeMarksAtom, libraryItemAtom } from "@/store/library-atoms";
 import { writeRecords } from "@/store/write-records";
 
 import { createFakeCloud } from "../../dev/cloud/fake-cloud";
-import {
-  ARRIVAL,
-  createMarkChanges,
-  DARK,
-  HEAT,
-  readCloudRecords,
-} from "../support/record-fixtures";
+import { createMarkChanges, readCloudRecords } from "../support/record-fixtures";
 import { createSyncedDevices, syncInOrder, TestDevice } from "../support/test-device";
+import { ARRIVAL, DARK, HEAT } from "../support/title-fixtures";
 
 test("signing in merges the local library with the account's", async () => {
   const phone = new TestDevice();

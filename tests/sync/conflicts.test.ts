@@ -9,8 +9,9 @@ import {
 import { libraryItemAtom, settingsAtom } from "@/store/library-atoms";
 import { writeRecords } from "@/store/write-records";
 
-import { ARRIVAL, HEAT, readCloudRecords } from "../support/record-fixtures";
+import { readCloudRecords } from "../support/record-fixtures";
 import { createSyncedDevices, syncInOrder, TestDevice } from "../support/test-device";
+import { ARRIVAL, HEAT } from "../support/title-fixtures";
 
 const arrivalAtom = libraryItemAtom("movie-329865");
 

@@ -8,10 +8,9 @@ import { showProgressAtom } from "@/store/show-progress-atoms";
 import { eraseLocalLibrary } from "@/sync/sync-actions";
 
 import { createAiredSeason, createEpisode } from "../support/episode-fixtures";
-import { ARRIVAL, DARK } from "../support/record-fixtures";
 import { saveSeasons } from "../support/show-device";
 import { createSyncedDevices, syncInOrder, TestDevice } from "../support/test-device";
-import { createTitle } from "../support/title-fixtures";
+import { ARRIVAL, createTitle, DARK } from "../support/title-fixtures";
 
 function createLocalData(store: AppStore): void {
   addTitle(store, DARK, "watchlist");

@@ -12,8 +12,8 @@ import {
 import { recordTableAtom } from "@/store/library-state";
 import { pendingCountAtom } from "@/store/pending-records";
 
-import { DARK } from "../support/record-fixtures";
 import type { TestDevice } from "../support/test-device";
+import { DARK } from "../support/title-fixtures";
 import type { Write } from "./simulated-device";
 
 /** One account after the faults have stopped and every device has synced. */

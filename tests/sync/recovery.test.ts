@@ -6,14 +6,9 @@ import { readSyncState, updateSyncState } from "@/store/sync-state";
 import { writeRecords } from "@/store/write-records";
 import { eraseLocalLibrary, uploadLibraryAgain } from "@/sync/sync-actions";
 
-import {
-  ARRIVAL,
-  createMarkChanges,
-  DARK,
-  HEAT,
-  readCloudRecords,
-} from "../support/record-fixtures";
+import { createMarkChanges, readCloudRecords } from "../support/record-fixtures";
 import { createSyncedDevices, syncInOrder, TestDevice } from "../support/test-device";
+import { ARRIVAL, DARK, HEAT } from "../support/title-fixtures";
 
 async function createDeviceWithArrival(): Promise<TestDevice> {
   const device = new TestDevice();

@@ -2,7 +2,7 @@ import fc from "fast-check";
 
 import { DAY_MS, HOUR_MS, SECOND_MS } from "@/core/dates/durations";
 
-import { ARRIVAL, DARK } from "../support/record-fixtures";
+import { ARRIVAL, DARK } from "../support/title-fixtures";
 
 export const ACCOUNT_IDS = ["account-1", "account-2"];
 

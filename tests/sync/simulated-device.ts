@@ -18,8 +18,8 @@ import { recordTableAtom } from "@/store/library-state";
 import { readSyncState } from "@/store/sync-state";
 import { writeRecords } from "@/store/write-records";
 
-import { DARK } from "../support/record-fixtures";
 import { TestDevice } from "../support/test-device";
+import { DARK } from "../support/title-fixtures";
 import type { UserAction } from "./schedule";
 
 /** One record version that a user action stored. */

@@ -7,13 +7,14 @@ import { pendingCountAtom } from "@/store/pending-records";
 import { writeRecords } from "@/store/write-records";
 import { type SyncActivity, syncActivityAtom } from "@/sync/sync-status";
 
-import { ARRIVAL, createMarkChanges, DARK } from "../support/record-fixtures";
+import { createMarkChanges } from "../support/record-fixtures";
 import {
   createSyncedDevices,
   StorageWriteError,
   syncInOrder,
   TestDevice,
 } from "../support/test-device";
+import { ARRIVAL, DARK } from "../support/title-fixtures";
 
 const darkMarksAtom = episodeMarksAtom(DARK.tmdbId);
 

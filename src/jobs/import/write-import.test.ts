@@ -5,8 +5,8 @@ import { createItemChange } from "@/core/records/record-changes";
 import { switchAccount } from "@/store/accounts";
 import { libraryItemsAtom } from "@/store/library-atoms";
 
-import { HEAT } from "../../../tests/support/record-fixtures";
 import { StorageWriteError, TestDevice } from "../../../tests/support/test-device";
+import { HEAT } from "../../../tests/support/title-fixtures";
 import { writeRecordsInBatches } from "./write-import";
 
 const CHANGES = range(1, 1201).map((tmdbId) =>

@@ -4,7 +4,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from "expo-network";
 import { shareAsync } from "expo-sharing";
-import { Alert } from "react-native";
+import { AccessibilityInfo, Alert } from "react-native";
 import { createMMKV } from "react-native-mmkv";
 
 import type { PickedFile } from "@/core/imports/picked-file";
@@ -16,6 +16,12 @@ function subscribeToNetworkState(listener: (isOnline: boolean) => void): () => v
   }
   void getNetworkStateAsync().then(reportState);
   const subscription = addNetworkStateListener(reportState);
+  return () => subscription.remove();
+}
+
+function subscribeToScreenReaderState(listener: (isEnabled: boolean) => void): () => void {
+  void AccessibilityInfo.isScreenReaderEnabled().then(listener);
+  const subscription = AccessibilityInfo.addEventListener("screenReaderChanged", listener);
   return () => subscription.remove();
 }
 
@@ -39,6 +45,7 @@ export const nativeServices: Omit<Services, "catalog" | "cloudStore"> = {
   openStorage: (storageId) => createMMKV({ id: storageId }),
   getCurrentTime: Date.now,
   subscribeToNetworkState,
+  subscribeToScreenReaderState,
   files: { pickFiles, shareJsonFile },
   showAlert: (title, message, buttons) => Alert.alert(title, message, buttons),
   MenuView,

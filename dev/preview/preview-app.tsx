@@ -35,6 +35,8 @@ export async function loadPreviewApp(): Promise<ReactElement> {
     openStorage: (storageId) =>
       storage.openStorage(`${standInServices.catalog.baseUrl} ${storageId}`),
     subscribeToNetworkState,
+    // A browser cannot detect a screen reader.
+    subscribeToScreenReaderState: () => () => {},
     files: browserFiles,
     showAlert,
     MenuView,

@@ -26,6 +26,8 @@ export interface Services {
   getCurrentTime: () => Timestamp;
   /** Reports the current state and each change to `listener`. Returns the unsubscribe function. */
   subscribeToNetworkState: (listener: (isOnline: boolean) => void) => () => void;
+  /** Has the same contract as `subscribeToNetworkState`. */
+  subscribeToScreenReaderState: (listener: (isEnabled: boolean) => void) => () => void;
   files: FileAccess;
   showAlert: (title: string, message?: string, buttons?: AlertButton[]) => void;
   MenuView: ComponentType<ComponentProps<typeof MenuView>>;

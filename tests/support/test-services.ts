@@ -50,6 +50,7 @@ export function createTestServices(overrides: Partial<Services> = {}): TestServi
       networkListeners.add(listener);
       return () => void networkListeners.delete(listener);
     },
+    subscribeToScreenReaderState: () => () => {},
     files: { pickFiles: async () => [], shareJsonFile: async () => {} },
     showAlert,
     MenuView,

@@ -11,9 +11,12 @@ import { TextButton } from "@/components/ui/text-button";
 import { SECOND_MS } from "@/core/dates/durations";
 import { useContentLayout } from "@/hooks/use-content-layout";
 import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
+import { useServices } from "@/lib/services";
 import { actionToastAtom } from "@/lib/toasts";
 
 const VISIBLE_DURATION_MS = 5 * SECOND_MS;
+/** Long enough to hear the message and then move the focus to the button. */
+const SCREEN_READER_DURATION_MS = 30 * SECOND_MS;
 /** Native tabs do not report their height. */
 const TAB_BAR_HEIGHT = process.env.EXPO_OS === "android" ? 80 : 49;
 
@@ -25,19 +28,29 @@ function useBottomInset(): number {
   return Math.max(keyboardHeight, safeArea.bottom + (hasTabBar ? TAB_BAR_HEIGHT : 0));
 }
 
+function useVisibleDurationMs(): number {
+  const { subscribeToScreenReaderState } = useServices();
+  const [hasScreenReader, setHasScreenReader] = useState(false);
+  useEffect(() => subscribeToScreenReaderState(setHasScreenReader), [subscribeToScreenReaderState]);
+  return hasScreenReader ? SCREEN_READER_DURATION_MS : VISIBLE_DURATION_MS;
+}
+
 /** Shows `actionToastAtom` above every screen. A new toast replaces the previous one. */
 export function ActionToast(): ReactNode {
-  const [toast, setToast] = useAtom(actionToastAtom);
+  const [toast, setToast, durationMs] = useAtom(actionToastAtom);
   const { sideInset } = useContentLayout();
   const bottom = useBottomInset();
+  const durationMs = useVisibleDurationMs();
   const [pressCount, setPressCount] = useState(0);
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeoutId = setTimeout(() => setToast(null), VISIBLE_DURATION_MS);
+    AccessibilityInfo.announceForAccessibility(
+      `${toast.message}. ${toast.action.label} is at the bottom of the screen.`,
+    );
+    const timeoutId = setTimeout(() => setToast(null), durationMs);
     return () => clearTimeout(timeoutId);
-  }, [toast, setToast]);
+  }, [toast, setToast, durationMs]);
 
   function runAction(): void {
     setPressCount(pressCount + 1);

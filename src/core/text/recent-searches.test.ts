@@ -17,5 +17,6 @@ test("deleting characters from the latest query adds nothing", () => {
 });
 
 test("the ninth query drops the oldest", () => {
-  expect(addRecentSearch([..."12345678"], "dune")).toEqual(["dune", ..."1234567"]);
+  const queries = addRecentSearch(["1", "2", "3", "4", "5", "6", "7", "8"], "dune");
+  expect(queries).toEqual(["dune", "1", "2", "3", "4", "5", "6", "7"]);
 });

@@ -37,7 +37,7 @@ function useVisibleDurationMs(): number {
 
 /** Shows `actionToastAtom` above every screen. A new toast replaces the previous one. */
 export function ActionToast(): ReactNode {
-  const [toast, setToast, durationMs] = useAtom(actionToastAtom);
+  const [toast, setToast] = useAtom(actionToastAtom);
   const { sideInset } = useContentLayout();
   const bottom = useBottomInset();
   const durationMs = useVisibleDurationMs();

@@ -27,7 +27,7 @@ async function waitForImages(page: Page): Promise<void> {
   );
 }
 
-for (const { name, path, conditions = {}, isOffline = false, prepare } of SCENARIOS) {
+for (const { name, path, conditions = {}, isOffline, searchText, prepare } of SCENARIOS) {
   test(`captures ${name}`, async ({ page, request, namespace }) => {
     await expect(
       await request.patch(`${STAND_IN_PATH}/${namespace}/conditions`, { data: conditions }),
@@ -40,6 +40,7 @@ for (const { name, path, conditions = {}, isOffline = false, prepare } of SCENAR
     }
     await page.goto(path);
     await page.locator(".status-bar").waitFor();
+    if (searchText) await page.getByRole("searchbox").fill(searchText);
     await prepare?.(page);
     if (conditions.catalogFault !== "never") {
       await page

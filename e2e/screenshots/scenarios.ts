@@ -9,13 +9,13 @@ interface Scenario {
   path: string;
   conditions?: Partial<Conditions>;
   isOffline?: boolean;
+  searchText?: string;
   prepare?: (page: Page) => Promise<void>;
 }
 
 /** Screens that request the catalog, and so have loading, offline and error states. */
 const CATALOG_SCREENS = {
   home: "/",
-  search: "/search",
   movie: "/title/movie/329865",
   show: "/title/tv/95396",
   credits: "/credits/movie/329865",
@@ -37,6 +37,7 @@ const LIBRARY_SCREENS = {
 };
 
 const OTHER_SCREENS = {
+  search: "/search",
   settings: "/settings",
   region: "/region",
   "default-sort": "/default-sort",
@@ -46,6 +47,19 @@ const OTHER_SCREENS = {
   privacy: "/privacy",
   "delete-library": "/delete-library",
   "not-found": "/unknown",
+};
+
+const CATALOG_STATES: Record<string, Partial<Scenario>> = {
+  loading: { conditions: { catalogFault: "never" } },
+  offline: { isOffline: true },
+  error: {
+    conditions: { catalogFault: "server-error" },
+    prepare: (page) =>
+      page
+        .getByRole("button", { name: /Try again|Retry/ })
+        .first()
+        .waitFor(),
+  },
 };
 
 function createScenarios(
@@ -67,26 +81,12 @@ export const SCENARIOS: Scenario[] = [
     { query: "?library=sample" },
   ),
   ...createScenarios("empty", LIBRARY_SCREENS),
-  ...createScenarios("loading", CATALOG_SCREENS, { conditions: { catalogFault: "never" } }),
-  ...createScenarios("offline", CATALOG_SCREENS, { isOffline: true }),
-  ...createScenarios("error", CATALOG_SCREENS, {
-    conditions: { catalogFault: "server-error" },
-    prepare: (page) =>
-      page
-        .getByRole("button", { name: /Try again|Retry/ })
-        .first()
-        .waitFor(),
-  }),
-  {
-    name: "search-results",
-    path: "/search?library=sample",
-    prepare: (page) => page.getByRole("searchbox").fill("the"),
-  },
-  {
-    name: "search-no-matches",
-    path: "/search",
-    prepare: (page) => page.getByRole("searchbox").fill("unknown title ".repeat(30)),
-  },
+  ...Object.entries(CATALOG_STATES).flatMap(([stateName, state]) => [
+    ...createScenarios(stateName, CATALOG_SCREENS, state),
+    { name: `search-${stateName}`, path: "/search", searchText: "arrival", ...state },
+  ]),
+  { name: "search-results", path: "/search?library=sample", searchText: "the" },
+  { name: "search-no-matches", path: "/search", searchText: "unknown title ".repeat(30) },
   {
     name: "library-undo",
     path: "/library?library=sample",

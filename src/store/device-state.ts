@@ -11,13 +11,15 @@ const MAX_MODIFIED_AT_KEY = "maxModifiedAt";
 
 const storedNumberSchema = z.number();
 
+export class NewerStorageError extends Error {}
+
 /** Records the schema version on first launch. Throws rather than open data of a newer version. */
 export function initializeSchemaVersion(deviceStorage: KeyValueStorage): void {
   const storedVersion = readStoredJson(deviceStorage, SCHEMA_VERSION_KEY, storedNumberSchema);
   if (storedVersion === undefined) {
     deviceStorage.set(SCHEMA_VERSION_KEY, String(STORAGE_SCHEMA_VERSION));
   } else if (storedVersion > STORAGE_SCHEMA_VERSION) {
-    throw new Error(
+    throw new NewerStorageError(
       `Stored schemaVersion ${storedVersion} is newer than supported version ${STORAGE_SCHEMA_VERSION}`,
     );
   }

@@ -3,7 +3,7 @@ import { RefreshControl } from "react-native";
 
 import { SECOND_MS } from "@/core/dates/durations";
 import { addTitles } from "@/store/library-actions";
-import { rankingsAtom } from "@/store/recommendation-atoms";
+import { rankingsAtom } from "@/store/recommendations/recommendation-atoms";
 
 import { advanceTime } from "./support/clock";
 import { getHeadings } from "./support/headings";

@@ -2,7 +2,7 @@ import { screen } from "expo-router/testing-library";
 
 import { SECOND_MS } from "@/core/dates/durations";
 import { addTitle } from "@/store/library-actions";
-import { writeRecords } from "@/store/write-records";
+import { writeRecords } from "@/store/records/write-records";
 
 import type { CloudCondition } from "../dev/cloud/fake-cloud";
 import { answerAlert } from "./support/alerts";

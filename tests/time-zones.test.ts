@@ -1,7 +1,7 @@
 import { formatDate, formatRelativeDate, formatTime } from "@/lib/format-date";
-import { markEpisode } from "@/store/episode-actions";
-import { createHistoryAtom } from "@/store/history-atoms";
-import { showProgressAtom } from "@/store/show-progress-atoms";
+import { markEpisode } from "@/store/episodes/episode-actions";
+import { showProgressAtom } from "@/store/episodes/show-progress-atoms";
+import { createHistoryAtom } from "@/store/history/history-atoms";
 
 import { createDatedSeason, createEpisode } from "./support/episode-fixtures";
 import { createShowDevice } from "./support/show-device";

@@ -4,7 +4,7 @@ import { SwipeRow } from "@/components/ui/swipe-row";
 import { MINUTE_MS } from "@/core/dates/durations";
 import type { AppStore } from "@/store/app-store";
 import { rateTitle } from "@/store/library-actions";
-import { writeRecords } from "@/store/write-records";
+import { writeRecords } from "@/store/records/write-records";
 
 import { advanceTime } from "./support/clock";
 import { chooseMenuAction, pressButton, selectTab, typeInSearchBar } from "./support/interactions";

@@ -2,7 +2,7 @@ import { countBy, sumBy } from "es-toolkit";
 
 import { createCatalogClient } from "@/catalog/catalog-client";
 import { fetchShowMetadata } from "@/jobs/fetch-title-metadata";
-import { inProgressShowsAtom } from "@/store/show-progress-atoms";
+import { inProgressShowsAtom } from "@/store/episodes/show-progress-atoms";
 
 import { START_TIME, TestDevice } from "../../tests/support/test-device";
 import { createCatalogStandIn } from "../catalog/catalog-stand-in";

@@ -5,7 +5,7 @@ import { type CalendarDate, type Timestamp, toCalendarDate } from "@/core/dates/
 import type { EpisodeList } from "@/core/episodes/episode-list";
 import type { TitleSummary } from "@/core/titles/title";
 import { toTitleMetadata } from "@/core/titles/title-facts";
-import type { MetadataUpdate } from "@/store/save-title-metadata";
+import type { MetadataUpdate } from "@/store/metadata/save-title-metadata";
 
 import { GENRE_IDS_BY_NAME } from "../catalog/catalog-data";
 import { buildOffers } from "../catalog/responses/offer-responses";

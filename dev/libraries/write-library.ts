@@ -12,8 +12,8 @@ import type { AppStore } from "@/store/app-store";
 import { environmentAtom } from "@/store/environment";
 import { updateSettings } from "@/store/library-actions";
 import { settingsAtom } from "@/store/library-atoms";
-import { saveTitleMetadata } from "@/store/save-title-metadata";
-import { writeRecords } from "@/store/write-records";
+import { saveTitleMetadata } from "@/store/metadata/save-title-metadata";
+import { writeRecords } from "@/store/records/write-records";
 
 import { hasAired, listRegularEpisodes, type Show, type Title } from "../catalog/titles";
 import { toMetadataUpdate, toTitleSummary } from "./title-metadata";

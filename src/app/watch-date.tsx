@@ -3,7 +3,7 @@ import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 
 import { WatchDateScreen } from "@/components/history/watch-date-screen";
-import { editedEntryAtom } from "@/store/history-atoms";
+import { editedEntryAtom } from "@/store/history/history-atoms";
 
 export default function WatchDateRoute(): ReactNode {
   const entry = useAtomValue(editedEntryAtom);

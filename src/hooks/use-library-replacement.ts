@@ -6,7 +6,7 @@ import { discardImportUndo } from "@/jobs/import/import-state";
 import { useServices } from "@/lib/services";
 import { actionToastAtom } from "@/lib/toasts";
 import { eraseCountAtom, libraryGenerationAtom } from "@/store/library-generation";
-import { updateProfileSnapshot } from "@/store/recommendation-atoms";
+import { updateProfileSnapshot } from "@/store/recommendations/recommendation-atoms";
 
 /** Discards the state that belongs to a library once it is erased or another account's is opened. */
 export function useLibraryReplacement(): void {

@@ -5,7 +5,7 @@ import { playChangeHaptic } from "@/lib/haptics";
 import { useServices } from "@/lib/services";
 import { actionToastAtom } from "@/lib/toasts";
 import type { AppStore } from "@/store/app-store";
-import { writeRecords } from "@/store/write-records";
+import { writeRecords } from "@/store/records/write-records";
 
 /**
  * Runs a store `action`, which returns its inverse changes, and returns whether it was saved.

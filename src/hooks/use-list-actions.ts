@@ -7,9 +7,9 @@ import { getTitleKey, type TitleSnapshot } from "@/core/titles/title";
 import { LIST_LABELS } from "@/lib/labels";
 import { useServices } from "@/lib/services";
 import { actionToastAtom, showToast } from "@/lib/toasts";
+import { showProgressAtom } from "@/store/episodes/show-progress-atoms";
 import { addTitle, removeTitle } from "@/store/library-actions";
 import { libraryItemsAtom } from "@/store/library-atoms";
-import { showProgressAtom } from "@/store/show-progress-atoms";
 
 import { useLibraryWrite } from "./use-library-write";
 import { useMarkAllEpisodes } from "./use-mark-all-episodes";

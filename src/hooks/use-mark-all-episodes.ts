@@ -5,8 +5,8 @@ import { getUnwatchedEpisodes } from "@/core/episodes/episode-checklist";
 import type { TitleSnapshot } from "@/core/titles/title";
 import { formatCount } from "@/lib/format-text";
 import { showToast } from "@/lib/toasts";
-import { markEpisodes } from "@/store/episode-actions";
-import { checklistAtom, visibleProgressAtom } from "@/store/episode-tracker-atoms";
+import { markEpisodes } from "@/store/episodes/episode-actions";
+import { checklistAtom, visibleProgressAtom } from "@/store/episodes/episode-tracker-atoms";
 
 import { useCatalogClient } from "./use-catalog-client";
 import { useLibraryWrite } from "./use-library-write";

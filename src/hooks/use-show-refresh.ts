@@ -5,7 +5,7 @@ import type { CatalogClient } from "@/catalog/catalog-client";
 import type { TitleSnapshot } from "@/core/titles/title";
 import { fetchShowMetadata } from "@/jobs/fetch-title-metadata";
 import type { AppStore } from "@/store/app-store";
-import { saveTitleMetadata } from "@/store/save-title-metadata";
+import { saveTitleMetadata } from "@/store/metadata/save-title-metadata";
 
 import { useCatalogClient } from "./use-catalog-client";
 

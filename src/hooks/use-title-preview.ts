@@ -3,7 +3,7 @@ import { useState } from "react";
 
 import { getTitleKey, type TitleRef } from "@/core/titles/title";
 import { pressedTitleAtom, type TitlePreview } from "@/lib/title-preview";
-import { titleMetadataAtom } from "@/store/title-metadata-atoms";
+import { titleMetadataAtom } from "@/store/metadata/title-metadata-atoms";
 
 import { useLibraryItem } from "./use-library-item";
 

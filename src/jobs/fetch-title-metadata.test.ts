@@ -1,6 +1,6 @@
 import { DAY_MS } from "@/core/dates/durations";
 import { listEpisodes } from "@/core/episodes/episode-list";
-import { saveTitleMetadata } from "@/store/save-title-metadata";
+import { saveTitleMetadata } from "@/store/metadata/save-title-metadata";
 
 import { createCatalogStandIn } from "../../dev/catalog/catalog-stand-in";
 import { createStubCatalog } from "../../tests/support/stub-catalog";

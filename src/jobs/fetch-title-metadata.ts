@@ -22,8 +22,8 @@ import {
 import type { AppStore } from "@/store/app-store";
 import { environmentAtom } from "@/store/environment";
 import { settingsAtom } from "@/store/library-atoms";
-import type { MetadataUpdate } from "@/store/save-title-metadata";
-import { episodeListAtom, titleMetadataLookupAtom } from "@/store/title-metadata-atoms";
+import type { MetadataUpdate } from "@/store/metadata/save-title-metadata";
+import { episodeListAtom, titleMetadataLookupAtom } from "@/store/metadata/title-metadata-atoms";
 
 interface ShowMetadataUpdate extends MetadataUpdate {
   title: TitleSnapshot;

@@ -4,8 +4,11 @@ import { fetchRecommendations } from "@/catalog/recommendations";
 import type { RequestOptions } from "@/catalog/request-scheduler";
 import { getTitleKey, type TitleRef } from "@/core/titles/title";
 import type { AppStore } from "@/store/app-store";
-import { type FetchedList, saveRecommendationLists } from "@/store/recommendation-cache";
-import { addToTodayRequestCount } from "@/store/recommendation-request-count";
+import {
+  type FetchedList,
+  saveRecommendationLists,
+} from "@/store/recommendations/recommendation-cache";
+import { addToTodayRequestCount } from "@/store/recommendations/recommendation-request-count";
 
 /** A title that the catalog has deleted gets an empty list, so that it is not requested again. */
 async function fetchList(

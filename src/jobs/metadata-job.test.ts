@@ -3,9 +3,9 @@ import { range } from "es-toolkit";
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "@/core/dates/durations";
 import { getTitleKey, type TitleRef } from "@/core/titles/title";
 import type { TitleMetadata } from "@/core/titles/title-metadata";
+import { showProgressAtom } from "@/store/episodes/show-progress-atoms";
 import { addTitle, addTitles, removeTitle, updateSettings } from "@/store/library-actions";
-import { showProgressAtom } from "@/store/show-progress-atoms";
-import { titleMetadataAtom, titleMetadataLookupAtom } from "@/store/title-metadata-atoms";
+import { titleMetadataAtom, titleMetadataLookupAtom } from "@/store/metadata/title-metadata-atoms";
 
 import { type CatalogStandIn, createCatalogStandIn } from "../../dev/catalog/catalog-stand-in";
 import { createStubCatalog } from "../../tests/support/stub-catalog";

@@ -7,10 +7,10 @@ import { getItemsToRefresh } from "@/core/titles/metadata-schedule";
 import { getTitleKey, type TitleKey } from "@/core/titles/title";
 import type { AppStore } from "@/store/app-store";
 import { environmentAtom, todayAtom } from "@/store/environment";
+import { showProgressByIdAtom } from "@/store/episodes/show-progress-atoms";
 import { libraryItemsAtom, settingsAtom } from "@/store/library-atoms";
-import { pruneTitleMetadata, saveTitleMetadata } from "@/store/save-title-metadata";
-import { showProgressByIdAtom } from "@/store/show-progress-atoms";
-import { titleMetadataLookupAtom } from "@/store/title-metadata-atoms";
+import { pruneTitleMetadata, saveTitleMetadata } from "@/store/metadata/save-title-metadata";
+import { titleMetadataLookupAtom } from "@/store/metadata/title-metadata-atoms";
 
 import { fetchItemMetadata } from "./fetch-title-metadata";
 

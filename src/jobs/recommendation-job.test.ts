@@ -5,7 +5,7 @@ import type { OpenStorage } from "@/core/key-value-storage";
 import { type AppStore, createAppStore } from "@/store/app-store";
 import { todayAtom } from "@/store/environment";
 import { addTitle, addTitles, removeTitle } from "@/store/library-actions";
-import { recommendationCacheAtom } from "@/store/recommendation-cache";
+import { recommendationCacheAtom } from "@/store/recommendations/recommendation-cache";
 
 import { createMemoryStorageOpener } from "../../dev/storage/memory-storage";
 import { createStubCatalog } from "../../tests/support/stub-catalog";

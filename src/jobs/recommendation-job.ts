@@ -11,9 +11,12 @@ import type { TitleRef } from "@/core/titles/title";
 import type { AppStore } from "@/store/app-store";
 import { environmentAtom, todayAtom } from "@/store/environment";
 import { libraryItemsAtom } from "@/store/library-atoms";
-import { tasteProfileAtom } from "@/store/recommendation-atoms";
-import { evictRecommendationLists, recommendationCacheAtom } from "@/store/recommendation-cache";
-import { getTodayRequestCount } from "@/store/recommendation-request-count";
+import { tasteProfileAtom } from "@/store/recommendations/recommendation-atoms";
+import {
+  evictRecommendationLists,
+  recommendationCacheAtom,
+} from "@/store/recommendations/recommendation-cache";
+import { getTodayRequestCount } from "@/store/recommendations/recommendation-request-count";
 
 import { loadRecommendationLists } from "./load-recommendation-lists";
 

@@ -1,10 +1,11 @@
+import { pendingCountAtom } from "@/store/records/pending-records";
+import { writeRecords } from "@/store/records/write-records";
+
 import { createMarkChanges } from "../../tests/support/record-fixtures";
 import { TestDevice } from "../../tests/support/test-device";
 import { ARRIVAL, DARK, HEAT } from "../../tests/support/title-fixtures";
 import { addTitles } from "./library-actions";
 import { episodeMarksAtom } from "./library-atoms";
-import { pendingCountAtom } from "./pending-records";
-import { writeRecords } from "./write-records";
 
 test("launch and the pending count read no marks", () => {
   const device = new TestDevice();

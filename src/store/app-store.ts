@@ -1,9 +1,9 @@
 import { createStore } from "jotai/vanilla";
 
 import { toCalendarDate } from "@/core/dates/calendar-date";
+import { initializeSchemaVersion } from "@/store/storage/device-state";
 
 import { openCurrentLibrary } from "./accounts";
-import { initializeSchemaVersion } from "./device-state";
 import { deviceStorageAtom, type Environment, environmentAtom, todayAtom } from "./environment";
 
 export type AppStore = ReturnType<typeof createStore>;

@@ -1,14 +1,14 @@
 import { removeKeys } from "@/core/key-value-storage";
+import { pruneTitleMetadata } from "@/store/metadata/save-title-metadata";
+import { hiddenUntilByKeyAtom } from "@/store/recommendations/not-tonight";
+import { clearRecommendationCache } from "@/store/recommendations/recommendation-cache";
+import { isDerivedShowKey } from "@/store/storage/storage-keys";
+import { isBackupKey } from "@/store/storage/stored-json";
 
 import type { AppStore } from "./app-store";
 import { libraryStorageAtom } from "./library-atoms";
 import { eraseCountAtom } from "./library-generation";
-import { hiddenUntilByKeyAtom } from "./not-tonight";
 import { recentSearchesAtom } from "./recent-searches";
-import { clearRecommendationCache } from "./recommendation-cache";
-import { pruneTitleMetadata } from "./save-title-metadata";
-import { isDerivedShowKey } from "./storage-keys";
-import { isBackupKey } from "./stored-json";
 
 /** Removes the values on this device that reveal what an erased library held. */
 export function eraseUnsyncedData(store: AppStore): void {

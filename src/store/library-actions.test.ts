@@ -1,3 +1,6 @@
+import { pendingCountAtom } from "@/store/records/pending-records";
+import { writeRecords } from "@/store/records/write-records";
+
 import { createMarkChanges } from "../../tests/support/record-fixtures";
 import { TestDevice } from "../../tests/support/test-device";
 import { ARRIVAL, DARK, HEAT } from "../../tests/support/title-fixtures";
@@ -19,8 +22,6 @@ import {
   libraryItemsAtom,
   settingsAtom,
 } from "./library-atoms";
-import { pendingCountAtom } from "./pending-records";
-import { writeRecords } from "./write-records";
 
 const arrivalAtom = libraryItemAtom("movie-329865");
 

@@ -9,13 +9,13 @@ import {
   LIBRARY_RESET_CHANGE,
 } from "@/core/records/record-changes";
 import { getTitleKey, type TitleRef, type TitleSnapshot } from "@/core/titles/title";
+import { getActionTime, writeRecords } from "@/store/records/write-records";
+import { isSettingGroupKey } from "@/store/storage/storage-keys";
 
 import { libraryAccountIdAtom } from "./accounts";
 import type { AppStore } from "./app-store";
 import { dismissalsAtom, libraryItemsAtom, settingsAtom } from "./library-atoms";
 import { applyStoredReset, eraseLibraryStorage } from "./library-reset";
-import { isSettingGroupKey } from "./storage-keys";
-import { getActionTime, writeRecords } from "./write-records";
 
 // An action returns its inverse changes: `writeRecords(store, inverseChanges)` undoes it.
 

@@ -3,6 +3,7 @@ import { atom } from "jotai/vanilla";
 
 import { type EpisodeMark, isLiveRecord } from "@/core/records/record";
 import type { TitleKey } from "@/core/titles/title";
+import { getMarkGroupKey } from "@/store/storage/storage-keys";
 
 import {
   allMarksWriteCountAtom,
@@ -14,7 +15,6 @@ import {
   settingsStateAtom,
   storageIdStateAtom,
 } from "./library-state";
-import { getMarkGroupKey } from "./storage-keys";
 
 /** Every title in the library. An item keeps its identity until it changes. */
 export const libraryItemsAtom = atom((get) => get(itemsStateAtom));

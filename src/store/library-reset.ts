@@ -1,17 +1,17 @@
 import type { Timestamp } from "@/core/dates/calendar-date";
 import { removeKeys } from "@/core/key-value-storage";
 import { applyReset } from "@/core/records/library-reset";
+import { readSyncState, updateSyncState } from "@/store/records/sync-state";
+import { updateRecords } from "@/store/records/update-records";
+import { raiseMaxModifiedAt } from "@/store/storage/device-state";
+import { isGroupKey } from "@/store/storage/storage-keys";
 
 import { openCurrentLibrary } from "./accounts";
 import type { AppStore } from "./app-store";
-import { raiseMaxModifiedAt } from "./device-state";
 import { deviceStorageAtom } from "./environment";
 import { eraseUnsyncedData } from "./erase-unsynced-data";
 import { libraryStorageAtom } from "./library-atoms";
 import { recordTableAtom } from "./library-state";
-import { isGroupKey } from "./storage-keys";
-import { readSyncState, updateSyncState } from "./sync-state";
-import { updateRecords } from "./update-records";
 
 /** Returns the timestamp of the account's latest "Delete all", or null if there was none. */
 export function getResetAt(store: AppStore): Timestamp | null {

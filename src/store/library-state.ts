@@ -6,17 +6,17 @@ import type { LibraryItem } from "@/core/library/library-item";
 import type { Settings } from "@/core/library/settings";
 import type { Dismissal, RecordRef, SyncRecord } from "@/core/records/record";
 import type { TitleKey, TitleRef } from "@/core/titles/title";
-
-import { environmentAtom, throwUninitialized } from "./environment";
-import { RecordTable } from "./record-table";
+import { RecordTable } from "@/store/records/record-table";
 import {
   joinLibraryItems,
   readDismissal,
   readLibraryItem,
   readSettings,
   refreshTitles,
-} from "./record-views";
-import { getMarkGroupShowId } from "./storage-keys";
+} from "@/store/records/record-views";
+import { getMarkGroupShowId } from "@/store/storage/storage-keys";
+
+import { environmentAtom, throwUninitialized } from "./environment";
 
 // Only this file sets these atoms. The rest of the app reads them through library-atoms.ts.
 export const recordTableAtom = atomWithLazy<RecordTable>(throwUninitialized);

@@ -12,10 +12,10 @@ import type { LibraryItem, LibraryList } from "@/core/library/library-item";
 import { type LibrarySort, sortLibraryItems } from "@/core/library/sort-library";
 import { isOnServices } from "@/core/recommendations/my-services";
 import type { MediaType } from "@/core/titles/title";
+import { showProgressAtom } from "@/store/episodes/show-progress-atoms";
+import { titleMetadataLookupAtom } from "@/store/metadata/title-metadata-atoms";
 
 import { libraryItemsAtom, settingsAtom } from "./library-atoms";
-import { showProgressAtom } from "./show-progress-atoms";
-import { titleMetadataLookupAtom } from "./title-metadata-atoms";
 
 /** A null or false field accepts every item. */
 interface LibraryFilter {

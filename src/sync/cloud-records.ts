@@ -3,7 +3,7 @@ import type { ServerRecord } from "@/core/records/merge-record";
 import { getRecordId } from "@/core/records/record-id";
 import { decodePayload, encodePayload } from "@/core/records/record-payload";
 import type { StoredRecord } from "@/core/records/stored-record";
-import { backUpValue } from "@/store/stored-json";
+import { backUpValue } from "@/store/storage/stored-json";
 
 import type { CloudRecord } from "./cloud-store";
 import { saveNewerPayload } from "./newer-payloads";

@@ -1,13 +1,13 @@
 import { isErasedByReset } from "@/core/records/library-reset";
 import type { StoredRecord } from "@/core/records/stored-record";
 import type { AppStore } from "@/store/app-store";
-import { raiseMaxModifiedAt } from "@/store/device-state";
 import { deviceStorageAtom } from "@/store/environment";
 import { libraryStorageAtom } from "@/store/library-atoms";
 import { getResetAt, tombstoneRecords } from "@/store/library-reset";
-import { iteratePendingRecords } from "@/store/pending-records";
-import { updateSyncState } from "@/store/sync-state";
-import { updateRecords } from "@/store/update-records";
+import { iteratePendingRecords } from "@/store/records/pending-records";
+import { updateSyncState } from "@/store/records/sync-state";
+import { updateRecords } from "@/store/records/update-records";
+import { raiseMaxModifiedAt } from "@/store/storage/device-state";
 
 /** Until the first pull completes, only records that were created on this device lack a tag. */
 export function isLocalOnly(stored: StoredRecord): boolean {

@@ -3,12 +3,12 @@ import { partition } from "es-toolkit";
 import { applyReset } from "@/core/records/library-reset";
 import { mergeRecord, type ServerRecord } from "@/core/records/merge-record";
 import type { AppStore } from "@/store/app-store";
-import { raiseMaxModifiedAt } from "@/store/device-state";
 import { deviceStorageAtom } from "@/store/environment";
 import { libraryStorageAtom } from "@/store/library-atoms";
 import { applyStoredReset, getResetAt } from "@/store/library-reset";
-import { readSyncState } from "@/store/sync-state";
-import { updateRecords } from "@/store/update-records";
+import { readSyncState } from "@/store/records/sync-state";
+import { updateRecords } from "@/store/records/update-records";
+import { raiseMaxModifiedAt } from "@/store/storage/device-state";
 
 import { receiveCloudRecords } from "./cloud-records";
 import type { CloudRecord } from "./cloud-store";

@@ -1,6 +1,6 @@
 import { type KeyValueStorage, removeKeys } from "@/core/key-value-storage";
 import { PAYLOAD_SCHEMA_VERSION } from "@/core/records/record-payload";
-import { readSyncState, updateSyncState } from "@/store/sync-state";
+import { readSyncState, updateSyncState } from "@/store/records/sync-state";
 
 import type { CloudRecord } from "./cloud-store";
 

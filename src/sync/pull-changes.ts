@@ -2,8 +2,8 @@ import { delay } from "es-toolkit";
 
 import type { AppStore } from "@/store/app-store";
 import { libraryStorageAtom } from "@/store/library-atoms";
-import { requeueAllRecords } from "@/store/pending-records";
-import { readSyncState, updateSyncState } from "@/store/sync-state";
+import { requeueAllRecords } from "@/store/records/pending-records";
+import { readSyncState, updateSyncState } from "@/store/records/sync-state";
 
 import type { CloudSession } from "./cloud-session";
 import { completeFirstPull } from "./first-pull";

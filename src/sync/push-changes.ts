@@ -3,8 +3,8 @@ import { delay, isEqual } from "es-toolkit";
 import type { StoredRecord } from "@/core/records/stored-record";
 import type { AppStore } from "@/store/app-store";
 import { libraryStorageAtom } from "@/store/library-atoms";
-import { iteratePendingRecords, pendingCountAtom } from "@/store/pending-records";
-import { updateRecords } from "@/store/update-records";
+import { iteratePendingRecords, pendingCountAtom } from "@/store/records/pending-records";
+import { updateRecords } from "@/store/records/update-records";
 
 import { receiveCloudRecords, toCloudRecord } from "./cloud-records";
 import type { CloudSession } from "./cloud-session";

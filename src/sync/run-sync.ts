@@ -2,9 +2,9 @@ import { switchAccount } from "@/store/accounts";
 import type { AppStore } from "@/store/app-store";
 import { environmentAtom } from "@/store/environment";
 import { libraryStorageAtom } from "@/store/library-atoms";
-import { pendingCountAtom } from "@/store/pending-records";
-import { purgeTombstones } from "@/store/purge-tombstones";
-import { readSyncState, updateSyncState } from "@/store/sync-state";
+import { pendingCountAtom } from "@/store/records/pending-records";
+import { purgeTombstones } from "@/store/records/purge-tombstones";
+import { readSyncState, updateSyncState } from "@/store/records/sync-state";
 
 import { openCloudSession } from "./cloud-session";
 import type { CloudStore } from "./cloud-store";

@@ -2,8 +2,8 @@ import { libraryAccountIdAtom } from "@/store/accounts";
 import type { AppStore } from "@/store/app-store";
 import { libraryStorageAtom } from "@/store/library-atoms";
 import { eraseLibraryStorage } from "@/store/library-reset";
-import { requeueAllRecords } from "@/store/pending-records";
-import { SYNC_STATE_KEY, updateSyncState } from "@/store/sync-state";
+import { requeueAllRecords } from "@/store/records/pending-records";
+import { SYNC_STATE_KEY, updateSyncState } from "@/store/records/sync-state";
 
 import { syncRunnerAtom } from "./sync-scheduler";
 import { runProblemAtom } from "./sync-status";

@@ -1,7 +1,7 @@
 import type { AppStore } from "@/store/app-store";
 import { environmentAtom } from "@/store/environment";
 import { libraryStorageAtom } from "@/store/library-atoms";
-import { readSyncState } from "@/store/sync-state";
+import { readSyncState } from "@/store/records/sync-state";
 
 import { type Backoff, createBackoff } from "./backoff";
 import type { CloudStore } from "./cloud-store";

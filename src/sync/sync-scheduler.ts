@@ -4,7 +4,7 @@ import { atom } from "jotai/vanilla";
 import { SECOND_MS } from "@/core/dates/durations";
 import type { AppStore } from "@/store/app-store";
 import { libraryStorageIdAtom } from "@/store/library-atoms";
-import { actionCountAtom } from "@/store/write-records";
+import { actionCountAtom } from "@/store/records/write-records";
 
 import type { CloudStore } from "./cloud-store";
 import { SyncRunner } from "./sync-runner";

@@ -3,8 +3,8 @@ import { atomWithRefresh } from "jotai/vanilla/utils";
 
 import type { Timestamp } from "@/core/dates/calendar-date";
 import { libraryStorageAtom } from "@/store/library-atoms";
-import { pendingCountAtom } from "@/store/pending-records";
-import { readSyncState } from "@/store/sync-state";
+import { pendingCountAtom } from "@/store/records/pending-records";
+import { readSyncState } from "@/store/records/sync-state";
 
 export type SyncProblem =
   | { kind: "signedOut" | "unavailable" | "offline" | "zoneDeleted" | "updateRequired" }

@@ -26,7 +26,7 @@ import {
   libraryItemsAtom,
   settingsAtom,
 } from "@/store/library-atoms";
-import { writeRecords } from "@/store/write-records";
+import { writeRecords } from "@/store/records/write-records";
 
 import versionOneExport from "../fixtures/library-export-v1.json";
 import { readLines } from "../support/import-fixtures";

@@ -2,7 +2,7 @@ import { toLocalNoon } from "@/core/dates/calendar-date";
 import type { Season } from "@/core/episodes/episode-list";
 import type { TitleRef } from "@/core/titles/title";
 import type { AppStore } from "@/store/app-store";
-import { saveTitleMetadata } from "@/store/save-title-metadata";
+import { saveTitleMetadata } from "@/store/metadata/save-title-metadata";
 
 import { createEpisodeList, TODAY } from "./episode-fixtures";
 import { TestDevice } from "./test-device";

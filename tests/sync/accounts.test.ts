@@ -1,7 +1,7 @@
 import { HOUR_MS } from "@/core/dates/durations";
 import { addTitle, addTitles, deleteAllLibraryData, rateTitle } from "@/store/library-actions";
 import { episodeMarksAtom, libraryItemAtom } from "@/store/library-atoms";
-import { writeRecords } from "@/store/write-records";
+import { writeRecords } from "@/store/records/write-records";
 
 import { createFakeCloud } from "../../dev/cloud/fake-cloud";
 import { createMarkChanges, readCloudRecords } from "../support/record-fixtures";

@@ -7,7 +7,7 @@ import {
   updateSettings,
 } from "@/store/library-actions";
 import { libraryItemAtom, settingsAtom } from "@/store/library-atoms";
-import { writeRecords } from "@/store/write-records";
+import { writeRecords } from "@/store/records/write-records";
 
 import { readCloudRecords } from "../support/record-fixtures";
 import { createSyncedDevices, syncInOrder, TestDevice } from "../support/test-device";

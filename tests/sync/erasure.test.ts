@@ -1,10 +1,10 @@
 import type { AppStore } from "@/store/app-store";
-import { markEpisode } from "@/store/episode-actions";
+import { markEpisode } from "@/store/episodes/episode-actions";
+import { showProgressAtom } from "@/store/episodes/show-progress-atoms";
 import { addTitle, deleteAllLibraryData } from "@/store/library-actions";
-import { hiddenUntilByKeyAtom, hidePick } from "@/store/not-tonight";
 import { recentSearchesAtom } from "@/store/recent-searches";
-import { saveRecommendationLists } from "@/store/recommendation-cache";
-import { showProgressAtom } from "@/store/show-progress-atoms";
+import { hiddenUntilByKeyAtom, hidePick } from "@/store/recommendations/not-tonight";
+import { saveRecommendationLists } from "@/store/recommendations/recommendation-cache";
 import { eraseLocalLibrary } from "@/sync/sync-actions";
 
 import { createAiredSeason, createEpisode } from "../support/episode-fixtures";

@@ -10,7 +10,7 @@ import {
   settingsAtom,
 } from "@/store/library-atoms";
 import { recordTableAtom } from "@/store/library-state";
-import { pendingCountAtom } from "@/store/pending-records";
+import { pendingCountAtom } from "@/store/records/pending-records";
 
 import type { TestDevice } from "../support/test-device";
 import { DARK } from "../support/title-fixtures";

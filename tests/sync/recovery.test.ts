@@ -1,9 +1,9 @@
 import * as recordPayload from "@/core/records/record-payload";
 import { addTitle, rateTitle } from "@/store/library-actions";
 import { episodeMarksAtom, libraryItemAtom } from "@/store/library-atoms";
-import { pendingCountAtom } from "@/store/pending-records";
-import { readSyncState, updateSyncState } from "@/store/sync-state";
-import { writeRecords } from "@/store/write-records";
+import { pendingCountAtom } from "@/store/records/pending-records";
+import { readSyncState, updateSyncState } from "@/store/records/sync-state";
+import { writeRecords } from "@/store/records/write-records";
 import { eraseLocalLibrary, uploadLibraryAgain } from "@/sync/sync-actions";
 
 import { createMarkChanges, readCloudRecords } from "../support/record-fixtures";

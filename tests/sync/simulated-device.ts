@@ -15,8 +15,8 @@ import {
 } from "@/store/library-actions";
 import { libraryStorageAtom, libraryStorageIdAtom } from "@/store/library-atoms";
 import { recordTableAtom } from "@/store/library-state";
-import { readSyncState } from "@/store/sync-state";
-import { writeRecords } from "@/store/write-records";
+import { readSyncState } from "@/store/records/sync-state";
+import { writeRecords } from "@/store/records/write-records";
 
 import { TestDevice } from "../support/test-device";
 import { DARK } from "../support/title-fixtures";

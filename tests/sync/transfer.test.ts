@@ -3,8 +3,8 @@ import { range, sumBy } from "es-toolkit";
 import { MINUTE_MS } from "@/core/dates/durations";
 import { addTitle } from "@/store/library-actions";
 import { episodeMarksAtom, libraryItemAtom, libraryItemsAtom } from "@/store/library-atoms";
-import { pendingCountAtom } from "@/store/pending-records";
-import { writeRecords } from "@/store/write-records";
+import { pendingCountAtom } from "@/store/records/pending-records";
+import { writeRecords } from "@/store/records/write-records";
 import { type SyncActivity, syncActivityAtom } from "@/sync/sync-status";
 
 import { createMarkChanges } from "../support/record-fixtures";

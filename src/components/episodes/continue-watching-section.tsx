@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { HorizontalList } from "@/components/ui/horizontal-list";
 import { Section } from "@/components/ui/section";
-import { inProgressShowsAtom } from "@/store/show-progress-atoms";
+import { inProgressShowsAtom } from "@/store/episodes/show-progress-atoms";
 
 import { InProgressShowCard } from "./in-progress-show-card";
 import { useStableShowOrder } from "./use-stable-show-order";

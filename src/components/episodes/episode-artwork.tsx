@@ -6,7 +6,7 @@ import { CatalogImage } from "@/components/catalog/catalog-image";
 import { Icon } from "@/components/ui/icon";
 import type { Episode } from "@/core/episodes/episode";
 import { getShowKey } from "@/core/episodes/library-show";
-import { titleMetadataAtom } from "@/store/title-metadata-atoms";
+import { titleMetadataAtom } from "@/store/metadata/title-metadata-atoms";
 
 interface EpisodeArtworkProps {
   tmdbId: number;

@@ -8,7 +8,7 @@ import { ScreenScrollView } from "@/components/ui/screen-scroll-view";
 import { useLibraryItem } from "@/hooks/use-library-item";
 import { useShowRefresh } from "@/hooks/use-show-refresh";
 import { useTitlePreview } from "@/hooks/use-title-preview";
-import { checklistAtom } from "@/store/episode-tracker-atoms";
+import { checklistAtom } from "@/store/episodes/episode-tracker-atoms";
 
 import { SeasonList } from "./season-list";
 import { TrackerMenu } from "./tracker-menu";

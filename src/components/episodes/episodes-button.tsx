@@ -15,7 +15,7 @@ import { describeProgress, formatProgressCount } from "@/lib/format-progress";
 import { joinLabel } from "@/lib/format-text";
 import { pressedTitleAtom } from "@/lib/title-preview";
 import { todayAtom } from "@/store/environment";
-import { visibleProgressAtom } from "@/store/episode-tracker-atoms";
+import { visibleProgressAtom } from "@/store/episodes/episode-tracker-atoms";
 
 import { getProgressHeadline } from "./progress-headline";
 import { ShowStatusBadge } from "./show-status-badge";

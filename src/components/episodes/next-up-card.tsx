@@ -14,7 +14,7 @@ import type { TitleSnapshot } from "@/core/titles/title";
 import { useContentLayout } from "@/hooks/use-content-layout";
 import { describeWatchedCount, formatProgressCount } from "@/lib/format-progress";
 import { todayAtom } from "@/store/environment";
-import { visibleProgressAtom } from "@/store/episode-tracker-atoms";
+import { visibleProgressAtom } from "@/store/episodes/episode-tracker-atoms";
 
 import { EpisodeArtwork } from "./episode-artwork";
 import { getProgressHeadline } from "./progress-headline";

@@ -8,7 +8,7 @@ import type { SeasonChecklist } from "@/core/episodes/episode-checklist";
 import { getCurrentSeason } from "@/core/episodes/show-progress";
 import type { TitleSnapshot } from "@/core/titles/title";
 import { formatSeasonName } from "@/lib/format-progress";
-import { visibleProgressAtom } from "@/store/episode-tracker-atoms";
+import { visibleProgressAtom } from "@/store/episodes/episode-tracker-atoms";
 
 import { EpisodeCheckRow } from "./episode-check-row";
 import { NextUpCard } from "./next-up-card";

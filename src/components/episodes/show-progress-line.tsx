@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { formatProgress } from "@/lib/format-progress";
-import { showProgressAtom } from "@/store/show-progress-atoms";
+import { showProgressAtom } from "@/store/episodes/show-progress-atoms";
 
 interface ShowProgressLineProps {
   tmdbId: number;

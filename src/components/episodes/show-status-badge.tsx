@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { Badge } from "@/components/ui/badge";
 import { useLibraryItem } from "@/hooks/use-library-item";
 import { getStatusLabel } from "@/lib/format-progress";
-import { visibleProgressAtom } from "@/store/episode-tracker-atoms";
+import { visibleProgressAtom } from "@/store/episodes/episode-tracker-atoms";
 
 const STATUS_COLORS = { none: "muted", watching: "accent", caughtUp: "watched" } as const;
 

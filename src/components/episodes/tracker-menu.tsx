@@ -7,7 +7,7 @@ import type { TitleSnapshot } from "@/core/titles/title";
 import { useLibraryItem } from "@/hooks/use-library-item";
 import { useLibraryWrite } from "@/hooks/use-library-write";
 import { useMarkAllEpisodes } from "@/hooks/use-mark-all-episodes";
-import { setShowStopped } from "@/store/episode-actions";
+import { setShowStopped } from "@/store/episodes/episode-actions";
 
 interface TrackerMenuProps {
   show: TitleSnapshot;

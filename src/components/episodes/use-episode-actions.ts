@@ -12,8 +12,8 @@ import { useLibraryWrite } from "@/hooks/use-library-write";
 import { formatSeasonName } from "@/lib/format-progress";
 import { formatCount } from "@/lib/format-text";
 import { useServices } from "@/lib/services";
-import { markEpisode, markEpisodes, unmarkEpisodes } from "@/store/episode-actions";
-import { checklistAtom } from "@/store/episode-tracker-atoms";
+import { markEpisode, markEpisodes, unmarkEpisodes } from "@/store/episodes/episode-actions";
+import { checklistAtom } from "@/store/episodes/episode-tracker-atoms";
 import { settingsAtom } from "@/store/library-atoms";
 
 interface EpisodeActions {

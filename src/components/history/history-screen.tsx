@@ -16,7 +16,7 @@ import {
   editedEntryAtom,
   hasHistoryAtom,
   type HistoryQuery,
-} from "@/store/history-atoms";
+} from "@/store/history/history-atoms";
 
 import { describeEntry } from "./describe-entry";
 import { HistoryEntryRow } from "./history-entry-row";

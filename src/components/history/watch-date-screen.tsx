@@ -14,7 +14,7 @@ import { useThemeColor } from "@/hooks/use-theme-color";
 import { formatDate } from "@/lib/format-date";
 import { useServices } from "@/lib/services";
 import { todayAtom } from "@/store/environment";
-import { setWatchDate } from "@/store/history-actions";
+import { setWatchDate } from "@/store/history/history-actions";
 
 import { HistoryEntryRow } from "./history-entry-row";
 

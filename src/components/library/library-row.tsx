@@ -18,7 +18,7 @@ import { describeProgress } from "@/lib/format-progress";
 import { joinLabel } from "@/lib/format-text";
 import { describeTitle } from "@/lib/format-title";
 import { LIST_ICONS, LIST_LABELS } from "@/lib/labels";
-import { showProgressAtom } from "@/store/show-progress-atoms";
+import { showProgressAtom } from "@/store/episodes/show-progress-atoms";
 
 interface LibraryRowProps {
   item: LibraryItem;

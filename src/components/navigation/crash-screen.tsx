@@ -6,7 +6,7 @@ import { ScrollView } from "react-native";
 import { EmptyState } from "@/components/ui/empty-state";
 import { RetryButton } from "@/components/ui/retry-button";
 import { Text } from "@/components/ui/text";
-import { NewerStorageError } from "@/store/device-state";
+import { NewerStorageError } from "@/store/storage/device-state";
 
 const CRASH_TEXT = {
   title: "Something went wrong",

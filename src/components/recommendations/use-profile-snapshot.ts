@@ -5,7 +5,7 @@ import { useStore } from "jotai";
 import { useCallback } from "react";
 
 import { libraryItemsAtom } from "@/store/library-atoms";
-import { updateProfileSnapshot } from "@/store/recommendation-atoms";
+import { updateProfileSnapshot } from "@/store/recommendations/recommendation-atoms";
 
 const UPDATE_DELAY_MS = 500;
 

@@ -11,8 +11,8 @@ import { useCatalogClient } from "@/hooks/use-catalog-client";
 import { loadRecommendationLists } from "@/jobs/load-recommendation-lists";
 import { useServices } from "@/lib/services";
 import { dismissalsAtom, libraryItemsAtom } from "@/store/library-atoms";
-import { rankingsAtom, updateProfileSnapshot } from "@/store/recommendation-atoms";
-import { recommendationCacheAtom } from "@/store/recommendation-cache";
+import { rankingsAtom, updateProfileSnapshot } from "@/store/recommendations/recommendation-atoms";
+import { recommendationCacheAtom } from "@/store/recommendations/recommendation-cache";
 
 import { useProfileSnapshot } from "./use-profile-snapshot";
 

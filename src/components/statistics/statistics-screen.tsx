@@ -9,7 +9,7 @@ import { getStatistics, getWatchYears } from "@/core/history/statistics";
 import type { WatchedTitle } from "@/core/history/watch-totals";
 import { formatCount } from "@/lib/format-text";
 import { todayAtom } from "@/store/environment";
-import { watchedTitlesAtom } from "@/store/watched-title-atoms";
+import { watchedTitlesAtom } from "@/store/history/watched-title-atoms";
 
 import { Footnote } from "./footnote";
 import { GenresSection } from "./genres-section";

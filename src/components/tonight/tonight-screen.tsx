@@ -11,7 +11,7 @@ import {
   selectTonightPicks,
 } from "@/core/recommendations/tonight-picks";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
-import { hiddenUntilByKeyAtom } from "@/store/not-tonight";
+import { hiddenUntilByKeyAtom } from "@/store/recommendations/not-tonight";
 
 import { PickList, PickListSkeleton } from "./pick-list";
 import { NoCandidatesState, NothingFitsState } from "./tonight-empty-states";

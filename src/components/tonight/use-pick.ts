@@ -9,7 +9,7 @@ import { playSelectionHaptic } from "@/lib/haptics";
 import type { TitlePreview } from "@/lib/title-preview";
 import { actionToastAtom } from "@/lib/toasts";
 import { settingsAtom } from "@/store/library-atoms";
-import { hidePick, unhidePick } from "@/store/not-tonight";
+import { hidePick, unhidePick } from "@/store/recommendations/not-tonight";
 
 import { formatAvailability, formatPickReason, formatPickTiming } from "./pick-text";
 

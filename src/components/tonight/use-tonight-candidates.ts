@@ -4,7 +4,10 @@ import { useStore } from "jotai";
 import { useCallback, useState } from "react";
 
 import type { TonightCandidate } from "@/core/recommendations/tonight-candidates";
-import { tonightCandidatesAtom, tonightSourcesAtom } from "@/store/recommendation-atoms";
+import {
+  tonightCandidatesAtom,
+  tonightSourcesAtom,
+} from "@/store/recommendations/recommendation-atoms";
 
 /** Ranks in a task of its own, and only while the screen has focus. Returns null until then. */
 export function useTonightCandidates(): TonightCandidate[] | null {

@@ -7,7 +7,7 @@ import { View } from "react-native";
 import { Section } from "@/components/ui/section";
 import { formatRelativeDate } from "@/lib/format-date";
 import { todayAtom } from "@/store/environment";
-import { upcomingReleasesAtom } from "@/store/upcoming-atoms";
+import { upcomingReleasesAtom } from "@/store/episodes/upcoming-atoms";
 
 import { ReleaseRow } from "./release-row";
 

@@ -14,7 +14,7 @@ import { useIsOnline } from "@/hooks/use-is-online";
 import { formatDate, formatRelativeDate } from "@/lib/format-date";
 import { formatCount } from "@/lib/format-text";
 import { todayAtom } from "@/store/environment";
-import { upcomingReleasesAtom } from "@/store/upcoming-atoms";
+import { upcomingReleasesAtom } from "@/store/episodes/upcoming-atoms";
 
 import { ReleaseRow } from "./release-row";
 

@@ -3,7 +3,7 @@ import { atomWithLazy } from "jotai/vanilla/utils";
 
 import { getTitleKey, type TitleKey } from "@/core/titles/title";
 import type { AppStore } from "@/store/app-store";
-import { type MetadataUpdate, saveTitleMetadata } from "@/store/save-title-metadata";
+import { type MetadataUpdate, saveTitleMetadata } from "@/store/metadata/save-title-metadata";
 
 import { createYieldControl } from "./yield-control";
 

@@ -6,9 +6,9 @@ import type { ImportedLibrary } from "@/core/imports/imported-library";
 import { getItemChanges } from "@/core/imports/item-plan";
 import type { RecordChange } from "@/core/records/record";
 import type { AppStore } from "@/store/app-store";
-import { deferItemUpdates } from "@/store/deferred-items";
 import { libraryGenerationAtom } from "@/store/library-generation";
-import { writeRecords } from "@/store/write-records";
+import { deferItemUpdates } from "@/store/records/deferred-items";
+import { writeRecords } from "@/store/records/write-records";
 
 import { getCurrentLibrary } from "./current-library";
 import { createYieldControl } from "./yield-control";

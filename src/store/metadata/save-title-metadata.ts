@@ -4,17 +4,17 @@ import { getAgeMs } from "@/core/dates/durations";
 import type { EpisodeList } from "@/core/episodes/episode-list";
 import { getTitleKey, type TitleRef } from "@/core/titles/title";
 import type { TitleMetadata } from "@/core/titles/title-metadata";
+import type { AppStore } from "@/store/app-store";
+import { environmentAtom } from "@/store/environment";
+import { libraryItemsAtom, libraryStorageAtom } from "@/store/library-atoms";
+import { removeDerivedShowValues } from "@/store/storage/storage-keys";
 
-import type { AppStore } from "./app-store";
-import { environmentAtom } from "./environment";
-import { libraryItemsAtom, libraryStorageAtom } from "./library-atoms";
 import {
   allEpisodeListsWriteCountAtom,
   episodeListWriteCountAtom,
   metadataTableAtom,
   metadataWriteCountAtom,
 } from "./metadata-state";
-import { removeDerivedShowValues } from "./storage-keys";
 
 export interface MetadataUpdate {
   title: TitleRef;

@@ -2,16 +2,16 @@ import { formatEpisodeCode } from "@/core/episodes/episode";
 import { getMarkedEpisodes } from "@/core/episodes/episode-checklist";
 import type { LibraryItem } from "@/core/library/library-item";
 import { getTitleKey } from "@/core/titles/title";
+import type { AppStore } from "@/store/app-store";
+import { addTitle, removeTitle } from "@/store/library-actions";
+import { episodeMarksAtom, libraryItemAtom } from "@/store/library-atoms";
+import { writeRecords } from "@/store/records/write-records";
 
-import { createAiredSeason, createEpisode } from "../../tests/support/episode-fixtures";
-import { createShowDevice, saveSeasons } from "../../tests/support/show-device";
-import { DARK } from "../../tests/support/title-fixtures";
-import type { AppStore } from "./app-store";
+import { createAiredSeason, createEpisode } from "../../../tests/support/episode-fixtures";
+import { createShowDevice, saveSeasons } from "../../../tests/support/show-device";
+import { DARK } from "../../../tests/support/title-fixtures";
 import { markEpisode, markEpisodes, setShowStopped, unmarkEpisodes } from "./episode-actions";
 import { checklistAtom } from "./episode-tracker-atoms";
-import { addTitle, removeTitle } from "./library-actions";
-import { episodeMarksAtom, libraryItemAtom } from "./library-atoms";
-import { writeRecords } from "./write-records";
 
 const S1E1 = createEpisode(1, 1);
 const S1E2 = createEpisode(1, 2);

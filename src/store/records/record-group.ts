@@ -3,9 +3,9 @@ import { z } from "zod";
 import type { KeyValueStorage } from "@/core/key-value-storage";
 import { parseJson } from "@/core/parse-json";
 import { type StoredRecord, storedRecordSchema } from "@/core/records/stored-record";
+import { getMarkGroupShowId, getMarkSummaryKey } from "@/store/storage/storage-keys";
+import { backUpValue } from "@/store/storage/stored-json";
 
-import { getMarkGroupShowId, getMarkSummaryKey } from "./storage-keys";
-import { backUpValue } from "./stored-json";
 import { updateSyncState } from "./sync-state";
 
 const recordGroupSchema = z.compile(z.array(storedRecordSchema));

@@ -1,4 +1,7 @@
 import { DAY_MS } from "@/core/dates/durations";
+import { todayAtom } from "@/store/environment";
+import { libraryStorageAtom } from "@/store/library-atoms";
+import { getShowProgressKey } from "@/store/storage/storage-keys";
 
 import {
   createAiredSeason,
@@ -7,15 +10,12 @@ import {
   PAST_DATE,
   TODAY,
   TOMORROW,
-} from "../../tests/support/episode-fixtures";
-import { createShowDevice, saveSeasons } from "../../tests/support/show-device";
-import { syncInOrder, TestDevice } from "../../tests/support/test-device";
-import { DARK } from "../../tests/support/title-fixtures";
-import { todayAtom } from "./environment";
+} from "../../../tests/support/episode-fixtures";
+import { createShowDevice, saveSeasons } from "../../../tests/support/show-device";
+import { syncInOrder, TestDevice } from "../../../tests/support/test-device";
+import { DARK } from "../../../tests/support/title-fixtures";
 import { markEpisode, setShowStopped } from "./episode-actions";
-import { libraryStorageAtom } from "./library-atoms";
 import { inProgressShowsAtom, showProgressAtom } from "./show-progress-atoms";
-import { getShowProgressKey } from "./storage-keys";
 
 describe("showProgressAtom", () => {
   const progressAtom = showProgressAtom(DARK.tmdbId);

@@ -6,19 +6,21 @@ import type { CalendarDate } from "@/core/dates/calendar-date";
 import { computeShowProgress } from "@/core/episodes/compute-show-progress";
 import { getInProgressShows, type LibraryShow } from "@/core/episodes/library-show";
 import { type ShowProgress, showProgressSchema } from "@/core/episodes/show-progress";
-
-import { todayAtom } from "./environment";
+import { todayAtom } from "@/store/environment";
 import {
   allMarksRevisionAtom,
   episodeMarksAtom,
   libraryItemsAtom,
   libraryStorageAtom,
   markRevisionAtom,
-} from "./library-atoms";
-import { allEpisodeListsWriteCountAtom, episodeListWriteCountAtom } from "./metadata-state";
-import { ShowValueCache } from "./show-value-cache";
-import { getShowProgressKey } from "./storage-keys";
-import { episodeListAtom } from "./title-metadata-atoms";
+} from "@/store/library-atoms";
+import {
+  allEpisodeListsWriteCountAtom,
+  episodeListWriteCountAtom,
+} from "@/store/metadata/metadata-state";
+import { episodeListAtom } from "@/store/metadata/title-metadata-atoms";
+import { ShowValueCache } from "@/store/storage/show-value-cache";
+import { getShowProgressKey } from "@/store/storage/storage-keys";
 
 const progressEntrySchema = z.compile(
   z.object({ computedOn: z.string(), progress: showProgressSchema }),

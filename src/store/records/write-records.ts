@@ -3,10 +3,10 @@ import { atom } from "jotai/vanilla";
 import type { ActionTime } from "@/core/library/library-changes";
 import { type RecordChange, syncRecordSchema } from "@/core/records/record";
 import { createTombstone } from "@/core/records/record-changes";
+import type { AppStore } from "@/store/app-store";
+import { deviceStorageAtom, environmentAtom } from "@/store/environment";
+import { raiseMaxModifiedAt, readMaxModifiedAt } from "@/store/storage/device-state";
 
-import type { AppStore } from "./app-store";
-import { raiseMaxModifiedAt, readMaxModifiedAt } from "./device-state";
-import { deviceStorageAtom, environmentAtom } from "./environment";
 import { updateRecords } from "./update-records";
 
 /** Counts the user's actions since launch, so that sync can follow each one. */

@@ -1,8 +1,7 @@
 import { z } from "zod";
 
 import type { KeyValueStorage } from "@/core/key-value-storage";
-
-import { readStoredJson } from "./stored-json";
+import { readStoredJson } from "@/store/storage/stored-json";
 
 export const SYNC_STATE_KEY = "syncState";
 

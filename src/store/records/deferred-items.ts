@@ -2,9 +2,8 @@ import { partition } from "es-toolkit";
 import { atom } from "jotai/vanilla";
 
 import type { RecordRef } from "@/core/records/record";
-
-import type { AppStore } from "./app-store";
-import { publishRecordsAtom } from "./library-state";
+import type { AppStore } from "@/store/app-store";
+import { publishRecordsAtom } from "@/store/library-state";
 
 /** The item and rating records that are stored and not yet published. Null unless deferring. */
 const deferredRefsAtom = atom<RecordRef[][] | null>(null);

@@ -5,10 +5,9 @@ import { formatEpisodeCode } from "@/core/episodes/episode";
 import type { HistoryEntry } from "@/core/history/history";
 import type { RecordChange } from "@/core/records/record";
 import { createItemChange, createMarkChange } from "@/core/records/record-changes";
-
-import type { AppStore } from "./app-store";
-import { episodeMarksAtom, libraryItemsAtom } from "./library-atoms";
-import { writeRecords } from "./write-records";
+import type { AppStore } from "@/store/app-store";
+import { episodeMarksAtom, libraryItemsAtom } from "@/store/library-atoms";
+import { writeRecords } from "@/store/records/write-records";
 
 /**
  * Sets when `entry` was watched, or null for unknown, and returns the inverse changes. It starts

@@ -1,8 +1,7 @@
 import { DAY_MS } from "@/core/dates/durations";
-
-import type { AppStore } from "./app-store";
-import { environmentAtom } from "./environment";
-import { recordTableAtom } from "./library-state";
+import type { AppStore } from "@/store/app-store";
+import { environmentAtom } from "@/store/environment";
+import { recordTableAtom } from "@/store/library-state";
 
 const TOMBSTONE_RETENTION_MS = 30 * DAY_MS;
 

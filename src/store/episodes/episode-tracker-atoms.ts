@@ -4,11 +4,11 @@ import { atom } from "jotai/vanilla";
 import { computeShowProgress } from "@/core/episodes/compute-show-progress";
 import { createChecklist } from "@/core/episodes/episode-checklist";
 import { getShowKey } from "@/core/episodes/library-show";
+import { todayAtom } from "@/store/environment";
+import { episodeMarksAtom, libraryItemsAtom } from "@/store/library-atoms";
+import { episodeListAtom } from "@/store/metadata/title-metadata-atoms";
 
-import { todayAtom } from "./environment";
-import { episodeMarksAtom, libraryItemsAtom } from "./library-atoms";
 import { showProgressAtom } from "./show-progress-atoms";
-import { episodeListAtom } from "./title-metadata-atoms";
 
 // These atoms accept any show. A removed show keeps its marks, but they stay hidden.
 

@@ -1,10 +1,10 @@
 import { z } from "zod";
 
 import type { KeyValueStorage } from "@/core/key-value-storage";
+import { readCachedJson, writeCachedJson } from "@/store/storage/cached-json";
+import { getMarkSummaryKey } from "@/store/storage/storage-keys";
 
-import { readCachedJson, writeCachedJson } from "./cached-json";
 import type { RecordGroup } from "./record-group";
-import { getMarkSummaryKey } from "./storage-keys";
 
 const groupSummarySchema = z.object({
   pendingCount: z.int(),

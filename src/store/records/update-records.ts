@@ -4,12 +4,16 @@ import { atom } from "jotai/vanilla";
 import type { RecordRef, SyncRecord } from "@/core/records/record";
 import { getRecordKey } from "@/core/records/record-id";
 import type { StoredRecord } from "@/core/records/stored-record";
+import type { AppStore } from "@/store/app-store";
+import { recordTableAtom } from "@/store/library-state";
+import {
+  getGroupKey,
+  getMarkGroupShowId,
+  removeDerivedShowValues,
+} from "@/store/storage/storage-keys";
 
-import type { AppStore } from "./app-store";
 import { publishRecords } from "./deferred-items";
-import { recordTableAtom } from "./library-state";
 import type { RecordGroup } from "./record-group";
-import { getGroupKey, getMarkGroupShowId, removeDerivedShowValues } from "./storage-keys";
 
 /** Increases whenever stored records change, including their tags and pending flags. */
 export const recordRevisionAtom = atom(0);

@@ -1,11 +1,11 @@
 import { atom } from "jotai/vanilla";
 
 import { getMovieReleases, getShowReleases, sortReleases } from "@/core/episodes/upcoming";
+import { todayAtom } from "@/store/environment";
+import { libraryItemsAtom } from "@/store/library-atoms";
+import { titleMetadataLookupAtom } from "@/store/metadata/title-metadata-atoms";
 
-import { todayAtom } from "./environment";
-import { libraryItemsAtom } from "./library-atoms";
 import { libraryShowsAtom } from "./show-progress-atoms";
-import { titleMetadataLookupAtom } from "./title-metadata-atoms";
 
 // A separate atom, so that marking an episode does not scan the movies.
 const movieReleasesAtom = atom((get) =>

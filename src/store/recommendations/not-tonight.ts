@@ -6,10 +6,9 @@ import {
   NOT_TONIGHT_DURATION_MS,
 } from "@/core/recommendations/tonight-picks";
 import type { TitleKey } from "@/core/titles/title";
-
-import type { AppStore } from "./app-store";
-import { createDeviceValueAtom } from "./device-value-atom";
-import { environmentAtom } from "./environment";
+import type { AppStore } from "@/store/app-store";
+import { environmentAtom } from "@/store/environment";
+import { createDeviceValueAtom } from "@/store/storage/device-value-atom";
 
 /** The picks that "Not tonight" has hidden. */
 export const hiddenUntilByKeyAtom = createDeviceValueAtom<HiddenUntilByKey>(

@@ -9,18 +9,17 @@ import {
   type WatchedTitle,
   watchTotalSchema,
 } from "@/core/history/watch-totals";
-
-import { timeZoneOffsetAtom } from "./environment";
+import { timeZoneOffsetAtom } from "@/store/environment";
 import {
   episodeMarksAtom,
   libraryItemsAtom,
   libraryStorageAtom,
   markRevisionAtom,
-} from "./library-atoms";
-import { episodeListWriteCountAtom } from "./metadata-state";
-import { ShowValueCache } from "./show-value-cache";
-import { getWatchTotalsKey } from "./storage-keys";
-import { episodeListAtom, titleMetadataLookupAtom } from "./title-metadata-atoms";
+} from "@/store/library-atoms";
+import { episodeListWriteCountAtom } from "@/store/metadata/metadata-state";
+import { episodeListAtom, titleMetadataLookupAtom } from "@/store/metadata/title-metadata-atoms";
+import { ShowValueCache } from "@/store/storage/show-value-cache";
+import { getWatchTotalsKey } from "@/store/storage/storage-keys";
 
 /** The month of a watch time depends on the time zone. */
 const totalsEntrySchema = z.compile(

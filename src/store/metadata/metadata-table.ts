@@ -5,8 +5,7 @@ import { type EpisodeList, episodeListSchema } from "@/core/episodes/episode-lis
 import type { KeyValueStorage } from "@/core/key-value-storage";
 import { type TitleKey, type TitleRef, titleRefSchema } from "@/core/titles/title";
 import { type TitleMetadata, titleMetadataSchema } from "@/core/titles/title-metadata";
-
-import { readCachedJson } from "./cached-json";
+import { readCachedJson } from "@/store/storage/cached-json";
 
 const compiledMetadataSchema = z.compile(titleMetadataSchema);
 const compiledEpisodeListSchema = z.compile(episodeListSchema);

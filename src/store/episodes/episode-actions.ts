@@ -8,11 +8,10 @@ import {
 import type { RecordChange } from "@/core/records/record";
 import { createItemChange } from "@/core/records/record-changes";
 import { getTitleKey, type TitleRef, type TitleSnapshot } from "@/core/titles/title";
-
-import type { AppStore } from "./app-store";
-import { episodeMarksAtom, libraryItemsAtom } from "./library-atoms";
-import { episodeListAtom } from "./title-metadata-atoms";
-import { getActionTime, writeRecords } from "./write-records";
+import type { AppStore } from "@/store/app-store";
+import { episodeMarksAtom, libraryItemsAtom } from "@/store/library-atoms";
+import { episodeListAtom } from "@/store/metadata/title-metadata-atoms";
+import { getActionTime, writeRecords } from "@/store/records/write-records";
 
 // An action returns its inverse changes: `writeRecords(store, inverseChanges)` undoes it.
 

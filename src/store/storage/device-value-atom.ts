@@ -2,8 +2,9 @@ import { atom, type WritableAtom } from "jotai/vanilla";
 import { atomWithDefault } from "jotai/vanilla/utils";
 import type { z } from "zod";
 
+import { deviceStorageAtom } from "@/store/environment";
+
 import { readCachedJson, writeCachedJson } from "./cached-json";
-import { deviceStorageAtom } from "./environment";
 
 /** Returns an atom for a value that never syncs and whose loss does no harm. */
 export function createDeviceValueAtom<Value>(

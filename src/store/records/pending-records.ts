@@ -2,9 +2,9 @@ import { sumBy } from "es-toolkit";
 import { atomWithRefresh } from "jotai/vanilla/utils";
 
 import type { StoredRecord } from "@/core/records/stored-record";
+import type { AppStore } from "@/store/app-store";
+import { recordTableAtom } from "@/store/library-state";
 
-import type { AppStore } from "./app-store";
-import { recordTableAtom } from "./library-state";
 import { readSyncState } from "./sync-state";
 import { recordRevisionAtom, updateRecords } from "./update-records";
 

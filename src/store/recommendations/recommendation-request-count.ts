@@ -1,8 +1,8 @@
 import { z } from "zod";
 
-import type { AppStore } from "./app-store";
-import { readCachedJson } from "./cached-json";
-import { deviceStorageAtom, todayAtom } from "./environment";
+import type { AppStore } from "@/store/app-store";
+import { deviceStorageAtom, todayAtom } from "@/store/environment";
+import { readCachedJson } from "@/store/storage/cached-json";
 
 const REQUEST_COUNT_KEY = "recommendationRequestCount";
 

@@ -1,8 +1,9 @@
 import { atomFamily } from "jotai-family";
 import { atom } from "jotai/vanilla";
 
-import { environmentAtom } from "./environment";
-import { libraryStorageIdAtom } from "./library-atoms";
+import { environmentAtom } from "@/store/environment";
+import { libraryStorageIdAtom } from "@/store/library-atoms";
+
 import { MetadataTable } from "./metadata-table";
 
 /** Separate from the library's storage, which keeps the episode lists out of the launch path. */

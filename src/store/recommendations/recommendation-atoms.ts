@@ -6,13 +6,13 @@ import {
   rankTonightCandidates,
   type TonightSources,
 } from "@/core/recommendations/tonight-candidates";
+import type { AppStore } from "@/store/app-store";
+import { todayAtom } from "@/store/environment";
+import { libraryShowsAtom, showProgressByIdAtom } from "@/store/episodes/show-progress-atoms";
+import { dismissalsAtom, libraryItemsAtom } from "@/store/library-atoms";
+import { titleMetadataLookupAtom } from "@/store/metadata/title-metadata-atoms";
 
-import type { AppStore } from "./app-store";
-import { todayAtom } from "./environment";
-import { dismissalsAtom, libraryItemsAtom } from "./library-atoms";
 import { recommendationCacheAtom } from "./recommendation-cache";
-import { libraryShowsAtom, showProgressByIdAtom } from "./show-progress-atoms";
-import { titleMetadataLookupAtom } from "./title-metadata-atoms";
 
 /** Never subscribe to it: jotai would then recompute it inside every library action. */
 export const tasteProfileAtom = atom((get) =>

@@ -1,6 +1,7 @@
 import type { KeyValueStorage } from "@/core/key-value-storage";
 import type { RecordRef, SyncRecord } from "@/core/records/record";
 import type { StoredRecord } from "@/core/records/stored-record";
+import { getGroupKey, getMarkGroupShowId, isGroupKey } from "@/store/storage/storage-keys";
 
 import {
   cacheMarkSummary,
@@ -9,7 +10,6 @@ import {
   summarizeGroup,
 } from "./group-summary";
 import { type RecordGroup, readGroup, writeGroup } from "./record-group";
-import { getGroupKey, getMarkGroupShowId, isGroupKey } from "./storage-keys";
 
 type SingleRecordRef = Exclude<RecordRef, { recordType: "episodeMark" }>;
 

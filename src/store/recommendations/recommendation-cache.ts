@@ -14,10 +14,9 @@ import {
   titleSnapshotSchema,
   type TitleSummary,
 } from "@/core/titles/title";
-
-import type { AppStore } from "./app-store";
-import { readCachedJson } from "./cached-json";
-import { environmentAtom } from "./environment";
+import type { AppStore } from "@/store/app-store";
+import { environmentAtom } from "@/store/environment";
+import { readCachedJson } from "@/store/storage/cached-json";
 
 // A list holds title keys only. Each title is stored once, and read only if it ranks highly.
 const LIST_KEY_PREFIX = "list/";

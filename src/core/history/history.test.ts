@@ -1,3 +1,5 @@
+import type { EpisodeMark } from "@/core/records/record";
+
 import { createMarks } from "../../../tests/support/episode-fixtures";
 import { createItem } from "../../../tests/support/title-fixtures";
 import { getHistoryEntries, listTitleMonths, takeWholeMonths } from "./history";
@@ -6,7 +8,7 @@ import { getShowWatchTotals } from "./watch-totals";
 const SHOW = createItem(1, { mediaType: "tv" });
 
 /** Returns each entry as its date and its episode numbers. */
-function getShowHistory(...markLists) {
+function getShowHistory(...markLists: EpisodeMark[][]) {
   const resolvedMarks = markLists.flat().map((mark) => ({ mark, episode: null }));
   const titleMonths = listTitleMonths([
     { item: SHOW, totals: getShowWatchTotals(resolvedMarks), genreIds: [] },
@@ -17,7 +19,7 @@ function getShowHistory(...markLists) {
   ]);
 }
 
-function takeMonths(months, count) {
+function takeMonths(months: (string | null)[], count: number) {
   return takeWholeMonths(
     months.map((month) => ({ item: SHOW, month })),
     count,

@@ -1,19 +1,33 @@
+import type { LibraryItem } from "@/core/library/library-item";
+
 import { createEpisode, createMarks, TODAY } from "../../../tests/support/episode-fixtures";
 import { createItem } from "../../../tests/support/title-fixtures";
 import { getStatistics, getWatchYears } from "./statistics";
-import { getMovieWatchTotal, getShowWatchTotals } from "./watch-totals";
+import { getMovieWatchTotal, getShowWatchTotals, type WatchedTitle } from "./watch-totals";
 
 const DRAMA = 18;
 const COMEDY = 35;
 
-function createMovie({ runtimeMinutes = 120, genreIds = [], ...itemFields } = {}) {
+interface MovieFields extends Partial<LibraryItem> {
+  runtimeMinutes?: number | null;
+  genreIds?: number[] | null;
+}
+
+function createMovie({
+  runtimeMinutes = 120,
+  genreIds = [],
+  ...itemFields
+}: MovieFields = {}): WatchedTitle {
   const item = createItem(1, { watchedAt: null, ...itemFields });
   return { item, totals: [getMovieWatchTotal(item, runtimeMinutes)], genreIds };
 }
 
-function createShow(watchDates, runtimeMinutes = 60) {
+function createShow(
+  watchDates: (string | null)[],
+  runtimeMinutes: number | null = 60,
+): WatchedTitle {
   const resolvedMarks = watchDates.map((watchedAt, index) => ({
-    mark: createMarks(1, [index + 1], { watchedAt })[0],
+    mark: createMarks(1, [index + 1], { watchedAt })[0]!,
     episode: createEpisode(1, index + 1, { runtimeMinutes }),
   }));
   return {
@@ -54,7 +68,7 @@ test.each([
   [null, ["2026-02", "2027-01"]],
 ])("the months for year %s span %j", (year, expectedRange) => {
   const { months } = getStatistics([], year, TODAY);
-  expect([months[0].month, months[11].month]).toEqual(expectedRange);
+  expect([months[0]?.month, months[11]?.month]).toEqual(expectedRange);
 });
 
 test("unknown runtimes are counted and add no hours", () => {

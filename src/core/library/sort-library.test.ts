@@ -1,7 +1,14 @@
-import { createItem } from "../../../tests/support/title-fixtures";
-import { selectSortField, sortLibraryItems } from "./sort-library";
+import type { LibraryItem } from "@/core/library/library-item";
+import type { SortField } from "@/core/library/settings";
 
-function getSortedTitles(itemFields, field, isDescending) {
+import { createItem } from "../../../tests/support/title-fixtures";
+import { type LibrarySort, selectSortField, sortLibraryItems } from "./sort-library";
+
+function getSortedTitles(
+  itemFields: Partial<LibraryItem>[],
+  field: SortField,
+  isDescending: boolean,
+): string[] {
   const items = itemFields.map((fields, index) => createItem(index + 1, fields));
   return sortLibraryItems(items, { field, isDescending }).map((item) => item.title);
 }
@@ -65,8 +72,8 @@ test.each([
   ["title", false],
   ["releaseYear", true],
   ["rating", true],
-])("selecting %s sets isDescending to %s", (field, isDescending) => {
-  const sort = { field: "dateAdded", isDescending: !isDescending };
+] as const)("selecting %s sets isDescending to %s", (field, isDescending) => {
+  const sort: LibrarySort = { field: "dateAdded", isDescending: !isDescending };
   expect(selectSortField(sort, field)).toEqual({ field, isDescending });
 });
 

@@ -1,4 +1,5 @@
-import { createMemoryStorage } from "../../dev/storage/memory-storage";
+import { createMemoryStorage } from "#dev/storage/memory-storage";
+
 import { type CacheEntry, createCacheStorage } from "./cache-storage";
 
 const LIMITS = { maxLength: 100, maxAgeMs: 1000 };

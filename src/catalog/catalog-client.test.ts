@@ -1,6 +1,7 @@
 import { onlineManager } from "@tanstack/react-query";
 
-import { createJsonCatalog, createStubCatalog } from "../../tests/support/stub-catalog";
+import { createJsonCatalog, createStubCatalog } from "#tests/support/stub-catalog";
+
 import type { CatalogClient } from "./catalog-client";
 import { getCatalogErrorKind } from "./catalog-error";
 import { fetchRecommendations } from "./recommendations";

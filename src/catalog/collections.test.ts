@@ -1,4 +1,5 @@
-import { createJsonCatalog, runQuery } from "../../tests/support/stub-catalog";
+import { createJsonCatalog, runQuery } from "#tests/support/stub-catalog";
+
 import { getCollectionQueryOptions } from "./collections";
 
 test("a collection's titles are in release order, with undated titles last", async () => {

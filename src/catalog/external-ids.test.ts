@@ -1,4 +1,5 @@
-import { createJsonCatalog } from "../../tests/support/stub-catalog";
+import { createJsonCatalog } from "#tests/support/stub-catalog";
+
 import { fetchExternalIdMatches } from "./external-ids";
 
 const NO_MATCHES = { movie_results: [], tv_results: [], tv_episode_results: [] };

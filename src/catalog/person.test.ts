@@ -1,4 +1,5 @@
-import { createJsonCatalog, runQuery } from "../../tests/support/stub-catalog";
+import { createJsonCatalog, runQuery } from "#tests/support/stub-catalog";
+
 import { getPersonQueryOptions } from "./person";
 
 test("a filmography joins the character and the job of one title", async () => {

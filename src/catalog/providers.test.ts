@@ -1,4 +1,5 @@
-import { createJsonCatalog, runQuery } from "../../tests/support/stub-catalog";
+import { createJsonCatalog, runQuery } from "#tests/support/stub-catalog";
+
 import { getProvidersQueryOptions } from "./providers";
 
 test("returns each provider of the region once, in that region's order", async () => {

@@ -1,11 +1,11 @@
 import { onlineManager, QueryObserver, type UseQueryOptions } from "@tanstack/react-query";
 
+import { createMemoryStorage } from "#dev/storage/memory-storage";
+import { createStubCatalog } from "#tests/support/stub-catalog";
 import { DAY_MS, HOUR_MS } from "@/core/dates/durations";
 import type { KeyValueStorage } from "@/core/key-value-storage";
 import type { TitleSummary } from "@/core/titles/title";
 
-import { createMemoryStorage } from "../../dev/storage/memory-storage";
-import { createStubCatalog } from "../../tests/support/stub-catalog";
 import { getCatalogErrorKind } from "./catalog-error";
 import { createQueryClient } from "./query-client";
 import { fetchRecommendations } from "./recommendations";

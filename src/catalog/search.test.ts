@@ -1,8 +1,8 @@
 import { InfiniteQueryObserver, QueryClient } from "@tanstack/react-query";
 
+import { createJsonCatalog } from "#tests/support/stub-catalog";
 import { getSearchResultKey } from "@/core/titles/search-result";
 
-import { createJsonCatalog } from "../../tests/support/stub-catalog";
 import { fetchSearchPage, getSearchQueryOptions } from "./search";
 
 const MOVIE_ROW = { media_type: "movie", id: 1, title: "Arrival" };

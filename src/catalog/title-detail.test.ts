@@ -1,4 +1,5 @@
-import { createJsonCatalog, runQuery } from "../../tests/support/stub-catalog";
+import { createJsonCatalog, runQuery } from "#tests/support/stub-catalog";
+
 import { getTitleDetailQueryOptions } from "./title-detail";
 
 const OFFER_LINK = "https://www.themoviedb.org/movie/1/watch";

@@ -1,11 +1,11 @@
+import { createCatalogStandIn } from "#dev/catalog/catalog-stand-in";
+import { createStubCatalog } from "#tests/support/stub-catalog";
+import { TestDevice } from "#tests/support/test-device";
+import { ARRIVAL, createItem, DARK } from "#tests/support/title-fixtures";
 import { DAY_MS } from "@/core/dates/durations";
 import { listEpisodes } from "@/core/episodes/episode-list";
 import { saveTitleMetadata } from "@/store/metadata/save-title-metadata";
 
-import { createCatalogStandIn } from "../../dev/catalog/catalog-stand-in";
-import { createStubCatalog } from "../../tests/support/stub-catalog";
-import { TestDevice } from "../../tests/support/test-device";
-import { ARRIVAL, createItem, DARK } from "../../tests/support/title-fixtures";
 import { fetchItemMetadata, fetchShowMetadata } from "./fetch-title-metadata";
 
 const ONE_PIECE_ID = 37854;

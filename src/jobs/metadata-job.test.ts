@@ -1,5 +1,9 @@
 import { range } from "es-toolkit";
 
+import { type CatalogStandIn, createCatalogStandIn } from "#dev/catalog/catalog-stand-in";
+import { createStubCatalog } from "#tests/support/stub-catalog";
+import { TestDevice } from "#tests/support/test-device";
+import { ARRIVAL, createTitle, DARK } from "#tests/support/title-fixtures";
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "@/core/dates/durations";
 import { getTitleKey, type TitleRef } from "@/core/titles/title";
 import type { TitleMetadata } from "@/core/titles/title-metadata";
@@ -7,10 +11,6 @@ import { showProgressAtom } from "@/store/episodes/show-progress-atoms";
 import { addTitle, addTitles, removeTitle, updateSettings } from "@/store/library-actions";
 import { titleMetadataAtom, titleMetadataLookupAtom } from "@/store/metadata/title-metadata-atoms";
 
-import { type CatalogStandIn, createCatalogStandIn } from "../../dev/catalog/catalog-stand-in";
-import { createStubCatalog } from "../../tests/support/stub-catalog";
-import { TestDevice } from "../../tests/support/test-device";
-import { ARRIVAL, createTitle, DARK } from "../../tests/support/title-fixtures";
 import { startMetadataJob } from "./metadata-job";
 
 const GENERATED_MOVIES = range(160).map((index) => createTitle(9_000_000 + index));

@@ -1,5 +1,8 @@
 import { range } from "es-toolkit";
 
+import { createMemoryStorageOpener } from "#dev/storage/memory-storage";
+import { createStubCatalog } from "#tests/support/stub-catalog";
+import { createTitle } from "#tests/support/title-fixtures";
 import { DAY_MS, MINUTE_MS } from "@/core/dates/durations";
 import type { OpenStorage } from "@/core/key-value-storage";
 import { type AppStore, createAppStore } from "@/store/app-store";
@@ -7,9 +10,6 @@ import { todayAtom } from "@/store/environment";
 import { addTitle, addTitles, removeTitle } from "@/store/library-actions";
 import { recommendationCacheAtom } from "@/store/recommendations/recommendation-cache";
 
-import { createMemoryStorageOpener } from "../../dev/storage/memory-storage";
-import { createStubCatalog } from "../../tests/support/stub-catalog";
-import { createTitle } from "../../tests/support/title-fixtures";
 import { startRecommendationJob } from "./recommendation-job";
 
 const RECOMMENDED_MOVIE = { media_type: "movie", id: 900, title: "Contact" };

@@ -1,9 +1,9 @@
+import { createMarkChanges } from "#tests/support/record-fixtures";
+import { TestDevice } from "#tests/support/test-device";
+import { ARRIVAL, DARK, HEAT } from "#tests/support/title-fixtures";
 import { pendingCountAtom } from "@/store/records/pending-records";
 import { writeRecords } from "@/store/records/write-records";
 
-import { createMarkChanges } from "../../tests/support/record-fixtures";
-import { TestDevice } from "../../tests/support/test-device";
-import { ARRIVAL, DARK, HEAT } from "../../tests/support/title-fixtures";
 import type { AppStore } from "./app-store";
 import {
   addTitle,

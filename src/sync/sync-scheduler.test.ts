@@ -1,8 +1,8 @@
+import { START_TIME, TestDevice } from "#tests/support/test-device";
+import { ARRIVAL, HEAT } from "#tests/support/title-fixtures";
 import { MINUTE_MS, SECOND_MS } from "@/core/dates/durations";
 import { addTitle } from "@/store/library-actions";
 
-import { START_TIME, TestDevice } from "../../tests/support/test-device";
-import { ARRIVAL, HEAT } from "../../tests/support/title-fixtures";
 import { syncNow, waitForCompletePull } from "./sync-actions";
 import { startSyncScheduler, type SyncScheduler } from "./sync-scheduler";
 import { type SyncStatus, syncStatusAtom } from "./sync-status";

@@ -1,8 +1,8 @@
+import { createCandidate } from "#tests/support/recommendation-fixtures";
+import { createItem } from "#tests/support/title-fixtures";
 import { DAY_MS } from "@/core/dates/durations";
 import { computeShowProgress } from "@/core/episodes/compute-show-progress";
 
-import { createCandidate } from "../../../tests/support/recommendation-fixtures";
-import { createItem } from "../../../tests/support/title-fixtures";
 import { formatAvailability, formatPickReason, formatPickTiming } from "./pick-text";
 
 const NOW = new Date("2026-01-15T20:30:00").getTime();

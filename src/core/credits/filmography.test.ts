@@ -1,4 +1,5 @@
-import { createItem, createTitle } from "../../../tests/support/title-fixtures";
+import { createItem, createTitle } from "#tests/support/title-fixtures";
+
 import { buildFilmography, filterFilmography } from "./filmography";
 
 const MOVIE_AND_SHOW_WITH_ONE_ID = [

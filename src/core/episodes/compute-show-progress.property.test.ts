@@ -6,7 +6,8 @@ import {
   PAST_DATE,
   TODAY,
   TOMORROW,
-} from "../../../tests/support/episode-fixtures";
+} from "#tests/support/episode-fixtures";
+
 import { computeShowProgress } from "./compute-show-progress";
 import { formatEpisodeCode } from "./episode";
 import { getAiredEpisodes } from "./episode-list";

@@ -9,7 +9,8 @@ import {
   PAST_DATE,
   TODAY,
   TOMORROW,
-} from "../../../tests/support/episode-fixtures";
+} from "#tests/support/episode-fixtures";
+
 import { computeShowProgress } from "./compute-show-progress";
 
 describe("counts", () => {

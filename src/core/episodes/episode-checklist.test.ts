@@ -6,7 +6,8 @@ import {
   PAST_DATE,
   TODAY,
   TOMORROW,
-} from "../../../tests/support/episode-fixtures";
+} from "#tests/support/episode-fixtures";
+
 import { formatEpisodeCode } from "./episode";
 import { createChecklist, getEarlierEpisodes, getUnwatchedEpisodes } from "./episode-checklist";
 

@@ -4,7 +4,8 @@ import {
   PAST_DATE,
   TODAY,
   TOMORROW,
-} from "../../../tests/support/episode-fixtures";
+} from "#tests/support/episode-fixtures";
+
 import { formatEpisodeCode } from "./episode";
 import { type EpisodeList, getAiredEpisodes, getUpcomingEpisodes } from "./episode-list";
 

@@ -1,11 +1,11 @@
-import { toLocalNoon } from "@/core/dates/calendar-date";
-
 import {
   createAiredSeason,
   createDatedSeason,
   TODAY,
   TOMORROW,
-} from "../../../tests/support/episode-fixtures";
+} from "#tests/support/episode-fixtures";
+import { toLocalNoon } from "@/core/dates/calendar-date";
+
 import { getResizedSeasons, getSeasonsToRequest, mergeSeasons } from "./season-refresh";
 
 const FETCHED_AT = toLocalNoon(TODAY);

@@ -1,6 +1,3 @@
-import type { LibraryItem } from "@/core/library/library-item";
-import type { EpisodeMark } from "@/core/records/record";
-
 import {
   createDatedSeason,
   createEpisodeList,
@@ -8,8 +5,11 @@ import {
   PAST_DATE,
   TODAY,
   TOMORROW,
-} from "../../../tests/support/episode-fixtures";
-import { createItem } from "../../../tests/support/title-fixtures";
+} from "#tests/support/episode-fixtures";
+import { createItem } from "#tests/support/title-fixtures";
+import type { LibraryItem } from "@/core/library/library-item";
+import type { EpisodeMark } from "@/core/records/record";
+
 import { computeShowProgress } from "./compute-show-progress";
 import type { LibraryShow } from "./library-show";
 import { getMovieReleases, getShowReleases, sortReleases } from "./upcoming";

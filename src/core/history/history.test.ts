@@ -1,7 +1,7 @@
+import { createMarks } from "#tests/support/episode-fixtures";
+import { createItem } from "#tests/support/title-fixtures";
 import type { EpisodeMark } from "@/core/records/record";
 
-import { createMarks } from "../../../tests/support/episode-fixtures";
-import { createItem } from "../../../tests/support/title-fixtures";
 import { getHistoryEntries, listTitleMonths, takeWholeMonths } from "./history";
 import { getShowWatchTotals } from "./watch-totals";
 

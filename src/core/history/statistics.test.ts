@@ -1,7 +1,7 @@
+import { createEpisode, createMarks, TODAY } from "#tests/support/episode-fixtures";
+import { createItem } from "#tests/support/title-fixtures";
 import type { LibraryItem } from "@/core/library/library-item";
 
-import { createEpisode, createMarks, TODAY } from "../../../tests/support/episode-fixtures";
-import { createItem } from "../../../tests/support/title-fixtures";
 import { getStatistics, getWatchYears } from "./statistics";
 import { getMovieWatchTotal, getShowWatchTotals, type WatchedTitle } from "./watch-totals";
 

@@ -1,7 +1,7 @@
+import { yieldControl } from "#tests/support/import-fixtures";
 import { toLocalNoon } from "@/core/dates/calendar-date";
 import type { TitleSnapshot } from "@/core/titles/title";
 
-import { yieldControl } from "../../../tests/support/import-fixtures";
 import type { RowContent } from "./import-row";
 import { getSourceEpisodeKey } from "./matching/episode-match";
 import type { MatchedGroup } from "./matching/row-group";

@@ -1,11 +1,7 @@
 import { randomBytes } from "node:crypto";
 
-import {
-  createArchive,
-  createFile,
-  readFiles,
-  readLines,
-} from "../../../tests/support/import-fixtures";
+import { createArchive, createFile, readFiles, readLines } from "#tests/support/import-fixtures";
+
 import type { BinaryFile } from "./files/zip-archive";
 import { readImport } from "./read-import";
 

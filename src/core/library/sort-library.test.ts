@@ -1,7 +1,7 @@
+import { createItem } from "#tests/support/title-fixtures";
 import type { LibraryItem } from "@/core/library/library-item";
 import type { SortField } from "@/core/library/settings";
 
-import { createItem } from "../../../tests/support/title-fixtures";
 import { type LibrarySort, selectSortField, sortLibraryItems } from "./sort-library";
 
 function getSortedTitles(

@@ -1,7 +1,7 @@
+import { createCache, getRecommendedIds } from "#tests/support/recommendation-fixtures";
+import { createItem } from "#tests/support/title-fixtures";
 import type { LibraryItem } from "@/core/library/library-item";
 
-import { createCache, getRecommendedIds } from "../../../tests/support/recommendation-fixtures";
-import { createItem } from "../../../tests/support/title-fixtures";
 import { type BecauseRow, getBecauseRows } from "./because-rows";
 import { type ForYouPage, selectForYouPage } from "./for-you-page";
 import { createTasteProfile } from "./taste-profile";

@@ -1,8 +1,8 @@
+import { createCache, getRecommendedIds } from "#tests/support/recommendation-fixtures";
+import { createItem, createTitle } from "#tests/support/title-fixtures";
 import type { LibraryItem } from "@/core/library/library-item";
 import type { TitleKey } from "@/core/titles/title";
 
-import { createCache, getRecommendedIds } from "../../../tests/support/recommendation-fixtures";
-import { createItem, createTitle } from "../../../tests/support/title-fixtures";
 import { getForYouSeedItems, rankForYou } from "./for-you";
 import type { Recommendation, RecommendationCache } from "./recommendation";
 import { createTasteProfile } from "./taste-profile";

@@ -1,10 +1,10 @@
 import { range } from "es-toolkit";
 
+import { createCache } from "#tests/support/recommendation-fixtures";
+import { createItem } from "#tests/support/title-fixtures";
 import { DAY_MS } from "@/core/dates/durations";
 import type { TitleRef } from "@/core/titles/title";
 
-import { createCache } from "../../../tests/support/recommendation-fixtures";
-import { createItem } from "../../../tests/support/title-fixtures";
 import {
   selectForYouListsToLoad,
   selectListsToEvict,

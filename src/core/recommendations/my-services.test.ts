@@ -1,7 +1,7 @@
+import { createMetadata } from "#tests/support/title-fixtures";
 import type { Provider } from "@/core/offers/offers";
 import type { TitleMetadata } from "@/core/titles/title-metadata";
 
-import { createMetadata } from "../../../tests/support/title-fixtures";
 import { getStreamingAvailability } from "./my-services";
 
 const NETFLIX = { id: 8, name: "Netflix", logoPath: null };

@@ -1,4 +1,5 @@
-import { createItem } from "../../../tests/support/title-fixtures";
+import { createItem } from "#tests/support/title-fixtures";
+
 import { formatReason } from "./reasons";
 
 describe("formatReason", () => {

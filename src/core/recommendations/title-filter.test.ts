@@ -1,4 +1,5 @@
-import { createTitle } from "../../../tests/support/title-fixtures";
+import { createTitle } from "#tests/support/title-fixtures";
+
 import { listGenres } from "./title-filter";
 
 describe("listGenres", () => {

@@ -1,9 +1,9 @@
+import { createCache } from "#tests/support/recommendation-fixtures";
+import { createItem, createMetadata } from "#tests/support/title-fixtures";
 import { computeShowProgress } from "@/core/episodes/compute-show-progress";
 import type { ShowProgress } from "@/core/episodes/show-progress";
 import type { LibraryItem } from "@/core/library/library-item";
 
-import { createCache } from "../../../tests/support/recommendation-fixtures";
-import { createItem, createMetadata } from "../../../tests/support/title-fixtures";
 import { createTasteProfile } from "./taste-profile";
 import {
   rankTonightCandidates,

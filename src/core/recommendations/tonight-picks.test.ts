@@ -1,7 +1,7 @@
+import { createCandidate } from "#tests/support/recommendation-fixtures";
+import { createMetadata } from "#tests/support/title-fixtures";
 import { computeShowProgress } from "@/core/episodes/compute-show-progress";
 
-import { createCandidate } from "../../../tests/support/recommendation-fixtures";
-import { createMetadata } from "../../../tests/support/title-fixtures";
 import type { TonightCandidate } from "./tonight-candidates";
 import {
   findFilterToRelax,

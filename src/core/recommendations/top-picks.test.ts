@@ -1,7 +1,7 @@
+import { createCache, getRecommendedIds } from "#tests/support/recommendation-fixtures";
+import { createItem, createTitle } from "#tests/support/title-fixtures";
 import type { LibraryItem } from "@/core/library/library-item";
 
-import { createCache, getRecommendedIds } from "../../../tests/support/recommendation-fixtures";
-import { createItem, createTitle } from "../../../tests/support/title-fixtures";
 import type { RecommendationCache } from "./recommendation";
 import { createTasteProfile } from "./taste-profile";
 import { rankTopPicks } from "./top-picks";

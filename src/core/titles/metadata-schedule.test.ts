@@ -1,7 +1,7 @@
+import { createItem, createMetadata } from "#tests/support/title-fixtures";
 import { DAY_MS } from "@/core/dates/durations";
 import type { LibraryItem } from "@/core/library/library-item";
 
-import { createItem, createMetadata } from "../../../tests/support/title-fixtures";
 import { getItemsToRefresh, type RefreshCandidate } from "./metadata-schedule";
 
 const METADATA = createMetadata({

@@ -1,7 +1,8 @@
 import { QueryClient } from "@tanstack/react-query";
 
-import { createJsonCatalog } from "../../../tests/support/stub-catalog";
-import { TestDevice } from "../../../tests/support/test-device";
+import { createJsonCatalog } from "#tests/support/stub-catalog";
+import { TestDevice } from "#tests/support/test-device";
+
 import { lookUpShow } from "./catalog-lookups";
 
 /** The show lists one special and one regular episode, and its response holds `season` only. */

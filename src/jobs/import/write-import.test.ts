@@ -1,12 +1,12 @@
 import { range } from "es-toolkit";
 
+import { StorageWriteError, TestDevice } from "#tests/support/test-device";
+import { HEAT } from "#tests/support/title-fixtures";
 import { getAddedItem } from "@/core/library/library-changes";
 import { createItemChange } from "@/core/records/record-changes";
 import { switchAccount } from "@/store/accounts";
 import { libraryItemsAtom } from "@/store/library-atoms";
 
-import { StorageWriteError, TestDevice } from "../../../tests/support/test-device";
-import { HEAT } from "../../../tests/support/title-fixtures";
 import { writeRecordsInBatches } from "./write-import";
 
 const CHANGES = range(1, 1201).map((tmdbId) =>

@@ -1,3 +1,6 @@
+import { createAiredSeason, createEpisode } from "#tests/support/episode-fixtures";
+import { createShowDevice, saveSeasons } from "#tests/support/show-device";
+import { DARK } from "#tests/support/title-fixtures";
 import { formatEpisodeCode } from "@/core/episodes/episode";
 import { getMarkedEpisodes } from "@/core/episodes/episode-checklist";
 import type { LibraryItem } from "@/core/library/library-item";
@@ -7,9 +10,6 @@ import { addTitle, removeTitle } from "@/store/library-actions";
 import { episodeMarksAtom, libraryItemAtom } from "@/store/library-atoms";
 import { writeRecords } from "@/store/records/write-records";
 
-import { createAiredSeason, createEpisode } from "../../../tests/support/episode-fixtures";
-import { createShowDevice, saveSeasons } from "../../../tests/support/show-device";
-import { DARK } from "../../../tests/support/title-fixtures";
 import { markEpisode, markEpisodes, setShowStopped, unmarkEpisodes } from "./episode-actions";
 import { checklistAtom } from "./episode-tracker-atoms";
 

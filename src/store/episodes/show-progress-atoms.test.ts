@@ -1,8 +1,3 @@
-import { DAY_MS } from "@/core/dates/durations";
-import { todayAtom } from "@/store/environment";
-import { libraryStorageAtom } from "@/store/library-atoms";
-import { getShowProgressKey } from "@/store/storage/storage-keys";
-
 import {
   createAiredSeason,
   createDatedSeason,
@@ -10,10 +5,15 @@ import {
   PAST_DATE,
   TODAY,
   TOMORROW,
-} from "../../../tests/support/episode-fixtures";
-import { createShowDevice, saveSeasons } from "../../../tests/support/show-device";
-import { syncInOrder, TestDevice } from "../../../tests/support/test-device";
-import { DARK } from "../../../tests/support/title-fixtures";
+} from "#tests/support/episode-fixtures";
+import { createShowDevice, saveSeasons } from "#tests/support/show-device";
+import { syncInOrder, TestDevice } from "#tests/support/test-device";
+import { DARK } from "#tests/support/title-fixtures";
+import { DAY_MS } from "@/core/dates/durations";
+import { todayAtom } from "@/store/environment";
+import { libraryStorageAtom } from "@/store/library-atoms";
+import { getShowProgressKey } from "@/store/storage/storage-keys";
+
 import { markEpisode, setShowStopped } from "./episode-actions";
 import { inProgressShowsAtom, showProgressAtom } from "./show-progress-atoms";
 

@@ -1,10 +1,10 @@
+import { createMarkChanges } from "#tests/support/record-fixtures";
+import { StorageWriteError, TestDevice } from "#tests/support/test-device";
+import { ARRIVAL, DARK, HEAT } from "#tests/support/title-fixtures";
 import { createRatingChange } from "@/core/records/record-changes";
 import { addTitle, addTitles, rateTitle } from "@/store/library-actions";
 import { libraryItemAtom, markRevisionAtom } from "@/store/library-atoms";
 
-import { createMarkChanges } from "../../../tests/support/record-fixtures";
-import { StorageWriteError, TestDevice } from "../../../tests/support/test-device";
-import { ARRIVAL, DARK, HEAT } from "../../../tests/support/title-fixtures";
 import { writeRecords } from "./write-records";
 
 test("an invalid change throws before anything is written", () => {

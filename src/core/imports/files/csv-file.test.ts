@@ -1,4 +1,4 @@
-import { createFile, readFiles, readLines } from "../../../../tests/support/import-fixtures";
+import { createFile, readFiles, readLines } from "#tests/support/import-fixtures";
 
 const HEADER = "Date,Name,Year,Rating";
 const RECORD = '2024-03-05,"Paris, Texas",1984,4.5';

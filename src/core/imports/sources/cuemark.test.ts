@@ -1,5 +1,6 @@
+import { createFile, readFiles, readLines } from "#tests/support/import-fixtures";
+
 import versionOneExport from "../../../../tests/fixtures/library-export-v1.json";
-import { createFile, readFiles, readLines } from "../../../../tests/support/import-fixtures";
 
 test("refuses an export of a newer version", async () => {
   await expect(

@@ -1,4 +1,4 @@
-import { readFiles, readLines } from "../../../../tests/support/import-fixtures";
+import { readFiles, readLines } from "#tests/support/import-fixtures";
 
 const RATINGS_HEADER = "Const,Your Rating,Date Rated,Title,Title Type,IMDb Rating,Year";
 const WATCHLIST_HEADER = "Position,Const,Created,Title,Title Type,Your Rating,Date Rated";

@@ -1,4 +1,4 @@
-import { readLines } from "../../../../tests/support/import-fixtures";
+import { readLines } from "#tests/support/import-fixtures";
 
 const LIST_LINES = ["Date,Name,Year,Letterboxd URI", "2022-05-01,Heat,1995,https://example.com/1"];
 

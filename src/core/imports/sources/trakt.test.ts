@@ -1,6 +1,5 @@
+import { readLines } from "#tests/support/import-fixtures";
 import type { ParsedImport } from "@/core/imports/read-import";
-
-import { readLines } from "../../../../tests/support/import-fixtures";
 
 const TIME = "2024-03-05T20:00:00.000Z";
 const movie = { title: "Heat", year: 1995, ids: { tmdb: 949, imdb: null } };

@@ -1,4 +1,4 @@
-import { readLines } from "../../../../tests/support/import-fixtures";
+import { readLines } from "#tests/support/import-fixtures";
 
 const TRACKING_FILE_NAME = "tracking-prod-records-v2.csv";
 const SHOW_HEADER = "key,series_name,s_id,is_followed,is_for_later,is_archived";

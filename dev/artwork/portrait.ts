@@ -1,7 +1,7 @@
+import { createRandom } from "../random";
 import PALETTES from "./data/palettes.json";
 import { drawGlow, drawSky } from "./drawing/atmosphere";
 import { type Box, type Canvas, createSvg, type Markup } from "./drawing/canvas";
-import { createRandom } from "./drawing/random";
 import { applyTransform, drawPath } from "./drawing/shapes";
 
 // The head lies within the central square, which is what a circular avatar shows.

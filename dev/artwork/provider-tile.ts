@@ -1,7 +1,7 @@
+import { createRandom } from "../random";
 import PALETTES from "./data/palettes.json";
 import PROVIDER_TILES from "./data/provider-tiles.json";
 import { type Box, createSvg, type Markup } from "./drawing/canvas";
-import { createRandom } from "./drawing/random";
 import { drawPath, drawRectangle } from "./drawing/shapes";
 import { drawText, measureTextEm, type TextStyle } from "./drawing/text";
 

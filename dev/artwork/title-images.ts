@@ -1,5 +1,5 @@
+import { createRandom } from "../random";
 import { type Box, CANVAS, createSvg } from "./drawing/canvas";
-import { createRandom } from "./drawing/random";
 import { getEpisodeScene } from "./episode-scenes";
 import { drawPosterTitle } from "./poster-title";
 import { getTitleStyle } from "./title-style";

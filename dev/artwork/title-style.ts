@@ -1,8 +1,8 @@
 import { z } from "zod";
 
+import { createRandom } from "../random";
 import PALETTES from "./data/palettes.json";
 import titleStyleRows from "./data/title-styles.json";
-import { createRandom } from "./drawing/random";
 import { LETTERINGS } from "./poster-title";
 import { SCENES } from "./scene-registry";
 

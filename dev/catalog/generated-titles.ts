@@ -2,6 +2,7 @@ import { range, uniq } from "es-toolkit";
 
 import type { MediaType } from "@/core/titles/title";
 
+import { createRandom, type Random } from "../random";
 import type { MovieDefinition, SeasonDefinition } from "./data-schemas";
 import words from "./data/generator-words.json";
 import { type Movie, offsetDate, resolveShow, type Show, type Title } from "./titles";
@@ -14,18 +15,7 @@ const RELATED_TITLE_COUNT = 12;
 /** A prime, so that multiplying by it permutes the indices of any shorter list. */
 const INDEX_STRIDE = 104_729;
 
-type RandomInteger = (minimum: number, maximum: number) => number;
 type SharedFields = Omit<MovieDefinition, "mediaType" | "releaseDate" | "runtimeMinutes">;
-
-/** Returns a seeded Lehmer generator of integers between two inclusive bounds. */
-function createRandomInteger(seed: number): RandomInteger {
-  const modulus = 2 ** 31 - 1;
-  let state = ((seed + 1) ** 2 * INDEX_STRIDE) % modulus;
-  return (minimum, maximum) => {
-    state = (state * 48_271) % modulus;
-    return minimum + Math.floor((state / modulus) * (maximum - minimum + 1));
-  };
-}
 
 function getWord(list: string[], index: number): string {
   return list[Math.floor(index) % list.length] ?? "";
@@ -40,39 +30,34 @@ function generateName(nameIndex: number): string {
     .replace("{noun}", getWord(nouns, combination / (namePatterns.length * adjectives.length)));
 }
 
-function generateSharedFields(
-  mediaType: MediaType,
-  index: number,
-  getInteger: RandomInteger,
-): SharedFields {
-  const pickWord = (list: string[]): string => getWord(list, getInteger(0, list.length - 1));
+function generateSharedFields(mediaType: MediaType, index: number, random: Random): SharedFields {
   const genres = words.genres[mediaType];
   return {
     id: FIRST_GENERATED_ID + index,
     name: generateName(mediaType === "movie" ? index : GENERATED_COUNTS.movie + index),
     language: "en",
-    genres: uniq([pickWord(genres), pickWord(genres)]),
-    themes: [pickWord(words.themes)],
-    voteAverage: getInteger(52, 86) / 10,
-    voteCount: getInteger(80, 6000),
-    popularity: getInteger(10, 120) / 10,
+    genres: uniq([random.pickItem(genres), random.pickItem(genres)]),
+    themes: [random.pickItem(words.themes)],
+    voteAverage: random.getInteger(52, 86) / 10,
+    voteCount: random.getInteger(80, 6000),
+    popularity: random.getInteger(10, 120) / 10,
     tagline: "",
-    overview: `${pickWord(words.protagonists)} ${pickWord(words.plots)}`,
+    overview: `${random.pickItem(words.protagonists)} ${random.pickItem(words.plots)}`,
     cast: {},
     crew: {},
-    services: uniq([pickWord(words.services), pickWord(words.services)]),
+    services: uniq([random.pickItem(words.services), random.pickItem(words.services)]),
     missing: [],
   };
 }
 
 /** Returns the same fictional movie for the same `index`, from 0 to 7,999. */
 export function generateMovie(index: number): Movie {
-  const getInteger = createRandomInteger(index);
+  const random = createRandom(`movie-${index}`);
   return {
     ...generateSharedFields("movie", index, getInteger),
     mediaType: "movie",
-    releaseDate: offsetDate(EARLIEST_DATE, getInteger(0, 59 * 365)),
-    runtimeMinutes: getInteger(78, 168),
+    releaseDate: offsetDate(EARLIEST_DATE, random.getInteger(0, 59 * 365)),
+    runtimeMinutes: random.getInteger(78, 168),
   };
 }
 
@@ -81,13 +66,13 @@ export function generateMovie(index: number): Movie {
  * and the others average about 220. Every episode aired before 2025.
  */
 export function generateShow(index: number): Show {
-  const getInteger = createRandomInteger(GENERATED_COUNTS.movie + index);
-  const seasonCount = index === 0 ? 40 : getInteger(2, 22);
-  const episodesPerSeason = index === 0 ? 25 : getInteger(13, 24);
-  const finalYear = getInteger(2005, 2023);
+  const random = createRandom(`tv-${index}`);
+  const seasonCount = index === 0 ? 40 : random.getInteger(2, 22);
+  const episodesPerSeason = index === 0 ? 25 : random.getInteger(13, 24);
+  const finalYear = random.getInteger(2005, 2023);
   const seasons = range(1, seasonCount + 1).map((number): SeasonDefinition => ({
     number,
-    premiereDate: `${finalYear - seasonCount + number}-09-${getInteger(10, 28)}`,
+    premiereDate: `${finalYear - seasonCount + number}-09-${random.getInteger(10, 28)}`,
     premiereEpisodeCount: 1,
     intervalDays: 7,
     episodes: range(episodesPerSeason).map(() => ({})),
@@ -96,7 +81,7 @@ export function generateShow(index: number): Show {
     {
       ...generateSharedFields("tv", index, getInteger),
       mediaType: "tv",
-      runtimeMinutes: getInteger(21, 58),
+      runtimeMinutes: random.getInteger(21, 58),
       status: "Ended",
       creators: [],
       hasContinuousNumbering: false,

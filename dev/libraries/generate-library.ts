@@ -1,8 +1,8 @@
 import { mapValues, range } from "es-toolkit";
 
-import { createRandom, type Random } from "../artwork/drawing/random";
 import { generateMovie, generateShow } from "../catalog/generated-titles";
 import { listRegularEpisodes, type Show, type Title } from "../catalog/titles";
+import { createRandom, type Random } from "../random";
 import { SAMPLE_PROVIDER_IDS } from "./sample-library";
 import type { Library, LibraryEntry } from "./write-library";
 

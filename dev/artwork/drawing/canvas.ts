@@ -1,6 +1,6 @@
 import { formatHex, interpolate } from "culori";
 
-import { createRandom, type Random } from "./random";
+import { createRandom, type Random } from "../../random";
 
 /**
  * Scenes are drawn at 16:9 with x = 0 in the centre. A poster shows x from -300 to 300 and sets

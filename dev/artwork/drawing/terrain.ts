@@ -1,8 +1,8 @@
 import { range } from "es-toolkit";
 
+import type { Random } from "../../random";
 import { CANVAS, type Canvas, type Markup, type Point } from "./canvas";
 import { createVerticalGradient } from "./gradients";
-import type { Random } from "./random";
 import { drawBand, drawEllipse, drawPolygon, drawSeries } from "./shapes";
 
 const MIN_SEGMENT_LENGTH = 9;

@@ -2,6 +2,8 @@ import seedrandom from "seedrandom";
 
 export interface Random {
   getNumber: (minimum: number, maximum: number) => number;
+  /** Both bounds are inclusive. */
+  getInteger: (minimum: number, maximum: number) => number;
   getBoolean: (probability: number) => boolean;
   pickItem: <Item>(items: readonly Item[]) => Item;
 }
@@ -11,6 +13,7 @@ export function createRandom(seed: string): Random {
   const getFraction = seedrandom(seed);
   return {
     getNumber: (minimum, maximum) => minimum + getFraction() * (maximum - minimum),
+    getInteger: (minimum, maximum) => minimum + Math.floor(getFraction() * (maximum - minimum + 1)),
     getBoolean: (probability) => getFraction() < probability,
     pickItem(items) {
       const item = items[Math.floor(getFraction() * items.length)];

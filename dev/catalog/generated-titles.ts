@@ -54,7 +54,7 @@ function generateSharedFields(mediaType: MediaType, index: number, random: Rando
 export function generateMovie(index: number): Movie {
   const random = createRandom(`movie-${index}`);
   return {
-    ...generateSharedFields("movie", index, getInteger),
+    ...generateSharedFields("movie", index, random),
     mediaType: "movie",
     releaseDate: offsetDate(EARLIEST_DATE, random.getInteger(0, 59 * 365)),
     runtimeMinutes: random.getInteger(78, 168),
@@ -79,7 +79,7 @@ export function generateShow(index: number): Show {
   }));
   return resolveShow(
     {
-      ...generateSharedFields("tv", index, getInteger),
+      ...generateSharedFields("tv", index, random),
       mediaType: "tv",
       runtimeMinutes: random.getInteger(21, 58),
       status: "Ended",

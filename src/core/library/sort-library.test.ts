@@ -55,7 +55,7 @@ test.each([
   ["rating", false],
   ["releaseYear", true],
   ["releaseYear", false],
-])("a missing %s sorts last when isDescending is %s", (field, isDescending) => {
+] as const)("a missing %s sorts last when isDescending is %s", (field, isDescending) => {
   const itemFields = [
     { title: "Missing", voteAverage: null, releaseYear: null },
     { title: "Present" },

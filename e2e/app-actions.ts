@@ -6,6 +6,10 @@ export async function selectTab(device: Device, name: string): Promise<void> {
   await device.getByRole("tab", { name, exact: true }).click();
 }
 
+export async function pressButton(device: Device, name: string | RegExp): Promise<void> {
+  await device.getByRole("button", { name }).first().click();
+}
+
 export function getLibraryRow(device: Device, title: string): Locator {
   return device.getByRole("button", { name: new RegExp(`^${title}, \\d{4}`) });
 }

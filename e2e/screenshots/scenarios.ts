@@ -1,17 +1,6 @@
-import type { Page } from "@playwright/test";
-
-import type { Conditions } from "../../dev/server/stand-in-app";
-import { removeFromLibrary } from "../app-actions";
-
-/** One screen in one state. */
-interface Scenario {
-  name: string;
-  path: string;
-  conditions?: Partial<Conditions>;
-  isOffline?: boolean;
-  searchText?: string;
-  prepare?: (page: Page) => Promise<void>;
-}
+import { pressButton, removeFromLibrary } from "../app-actions";
+import { IMPORT_SCENARIOS } from "./import-scenarios";
+import type { Scenario } from "./scenario";
 
 /** Screens that request the catalog, and so have loading, offline and error states. */
 const CATALOG_SCREENS = {
@@ -54,11 +43,7 @@ const CATALOG_STATES: Record<string, Partial<Scenario>> = {
   offline: { isOffline: true },
   error: {
     conditions: { catalogFault: "server-error" },
-    prepare: (page) =>
-      page
-        .getByRole("button", { name: /Try again|Retry/ })
-        .first()
-        .waitFor(),
+    prepare: (page) => page.getByRole("button", { name: "Try again" }).first().waitFor(),
   },
 };
 
@@ -103,4 +88,31 @@ export const SCENARIOS: Scenario[] = [
   { name: "movie-long-text", path: "/title/movie/935" },
   { name: "movie-no-backdrop", path: "/title/movie/14337" },
   { name: "collection-long-text", path: "/collection/10" },
+  { name: "movie-no-artwork", path: "/title/movie/8900001" },
+  { name: "movie-saved-offline", path: "/title/movie/329865?library=sample", isOffline: true },
+  { name: "home-library-offline", path: "/?library=sample", isOffline: true },
+  { name: "for-you-offline", path: "/for-you?library=sample", isOffline: true },
+  {
+    name: "for-you-loading",
+    path: "/for-you?library=sample",
+    conditions: { catalogFault: "never" },
+  },
+  { name: "episodes-caught-up", path: "/episodes/95480?library=sample" },
+  { name: "episodes-long-show", path: "/episodes/37854?library=sample" },
+  {
+    name: "episodes-prompt",
+    path: "/episodes/95396",
+    prepare: (page) => page.getByRole("checkbox").nth(2).click(),
+  },
+  {
+    name: "library-sort",
+    path: "/library?library=sample",
+    prepare: (page) => pressButton(page, /^Sort by/),
+  },
+  {
+    name: "watch-date-content",
+    path: "/history?library=sample",
+    prepare: (page) => pressButton(page, /^Change date/),
+  },
+  ...IMPORT_SCENARIOS,
 ];

@@ -2,7 +2,7 @@ import { screen } from "expo-router/testing-library";
 
 import { DAY_MS } from "@/core/dates/durations";
 
-import { pressButton, selectTab, setAppState } from "./support/interactions";
+import { pressButton, pressElement, selectTab, setAppState } from "./support/interactions";
 import { renderApp } from "./support/render-app";
 
 const SEVERANCE = { name: "Severance", markCount: 12, daysAgo: 1 };
@@ -49,6 +49,13 @@ test("Undo restores the card of a show whose last episode was marked", async () 
   expect(screen.queryByText("Continue watching")).toBeNull();
   await pressButton("Undo");
   expect(getCheckButtonLabels()).toEqual(["Mark Dark season 3 episode 8 watched"]);
+});
+
+test("a tap dismisses the toast that covers a checked card", async () => {
+  await renderApp({ library: [SEVERANCE] });
+  await pressButton("Mark Severance season 2 episode 4 watched");
+  await pressElement(screen.getByText("Marked S2E4 watched"));
+  expect(screen.queryByText("Undo")).toBeNull();
 });
 
 test("a card opens Title Detail", async () => {

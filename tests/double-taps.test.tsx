@@ -1,4 +1,4 @@
-import { screen } from "expo-router/testing-library";
+import { fireEvent, screen } from "expo-router/testing-library";
 
 import { DOUBLE_TAP_INTERVAL_MS } from "@/components/ui/double-tap-guard";
 
@@ -15,25 +15,30 @@ import { renderApp } from "./support/render-app";
 
 const TRACKER_PATH = "/episodes/95396";
 
+async function pressImmediately(name: string): Promise<void> {
+  fireEvent.press(screen.getByRole("button", { name }));
+  await advanceTime();
+}
+
 describe("a second tap at the same position", () => {
   test("does not mark another episode from Next up", async () => {
     await renderApp({ path: TRACKER_PATH });
     await pressButton("Mark S1E1 watched");
-    await pressButton("Mark S1E2 watched");
+    await pressImmediately("Mark S1E2 watched");
     expect(screen.getByText("1/19")).toBeOnTheScreen();
   });
 
   test("does not unmark a season", async () => {
     await renderApp({ path: TRACKER_PATH });
     await pressButton("Mark season watched");
-    await pressButton("Mark season unwatched");
+    await pressImmediately("Mark season unwatched");
     expect(screen.getByText("9/19")).toBeOnTheScreen();
   });
 
   test("does not mark another episode from Continue watching", async () => {
     await renderApp({ library: [{ name: "Dark", markCount: 1 }] });
     await pressButton("Mark Dark season 1 episode 2 watched");
-    await pressButton("Mark Dark season 1 episode 3 watched");
+    await pressImmediately("Mark Dark season 1 episode 3 watched");
     expect(screen.getByText("Marked S1E2 watched")).toBeOnTheScreen();
   });
 
@@ -45,8 +50,15 @@ describe("a second tap at the same position", () => {
       ],
     });
     await pressButton("Mark Dark season 3 episode 8 watched");
-    await pressButton("Mark Andor season 1 episode 2 watched");
+    await pressImmediately("Mark Andor season 1 episode 2 watched");
     expect(screen.getByText("Marked S3E8 watched")).toBeOnTheScreen();
+  });
+
+  test("does not press an Undo that has just appeared", async () => {
+    await renderApp({ path: TRACKER_PATH });
+    await pressButton("Mark S1E1 watched");
+    await pressImmediately("Undo");
+    expect(screen.getByText("1/19")).toBeOnTheScreen();
   });
 
   test("does not undo a toast's Mark all episodes", async () => {
@@ -54,7 +66,7 @@ describe("a second tap at the same position", () => {
     await typeInSearchBar("severance");
     await chooseMenuAction("Add Severance", "Watched");
     await pressButton("Mark all episodes");
-    await pressButton("Undo");
+    await pressImmediately("Undo");
     expect(screen.getByText("Marked 19 episodes watched")).toBeOnTheScreen();
   });
 
@@ -67,7 +79,7 @@ describe("a second tap at the same position", () => {
       ],
     });
     await pressButton("Not tonight");
-    await pressButton("Not tonight");
+    await pressImmediately("Not tonight");
     expect(screen.getByText("Where to watch")).toBeOnTheScreen();
   });
 
@@ -78,7 +90,7 @@ describe("a second tap at the same position", () => {
     await pressButton("Choose files");
     await advanceTime(2000);
     await pressButton("Import 1 title");
-    await pressButton("Undo");
+    await pressImmediately("Undo");
     expect(screen.getByText("1 title imported")).toBeOnTheScreen();
   });
 

@@ -26,7 +26,7 @@ async function openImport(file: BinaryFile): Promise<RenderedApp> {
   return app;
 }
 
-/** Presses a button and waits until the next step accepts touches. */
+/** Presses a button and waits for the next step. */
 async function completeStep(buttonName: string | RegExp): Promise<void> {
   await pressButton(buttonName);
   await advanceTime(2000);

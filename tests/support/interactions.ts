@@ -1,10 +1,12 @@
 // Sends the events of native controls, which Testing Library cannot operate.
 import { act, fireEvent, isHiddenFromAccessibility, screen } from "@testing-library/react-native";
 import { type Href, router } from "expo-router";
-import { AppState, type AppStateStatus } from "react-native";
+import { AppState, type AppStateStatus, StyleSheet } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler } from "react-native-gesture-handler/jest-utils";
 import type { ReactTestInstance } from "react-test-renderer";
+
+import { DOUBLE_TAP_INTERVAL_MS } from "@/components/ui/double-tap-guard";
 
 import { advanceTime } from "./clock";
 
@@ -37,7 +39,16 @@ function getAncestor(
   return getAncestor(element.parent, description, predicate);
 }
 
+function isTouchBlocked({ parent }: ReactTestInstance): boolean {
+  if (!parent) return false;
+  return (
+    StyleSheet.flatten(parent.props.style)?.pointerEvents === "box-only" || isTouchBlocked(parent)
+  );
+}
+
+/** Waits for a `DoubleTapGuard` first, as a deliberate tap would. */
 export async function pressElement(element: ReactTestInstance): Promise<void> {
+  if (isTouchBlocked(element)) await advanceTime(DOUBLE_TAP_INTERVAL_MS);
   fireEvent.press(element);
   await advanceTime();
 }

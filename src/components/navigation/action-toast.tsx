@@ -1,7 +1,7 @@
 import { useSegments } from "expo-router";
 import { useAtom } from "jotai";
 import { type ReactNode, useEffect, useState } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo, Pressable, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -41,7 +41,6 @@ export function ActionToast(): ReactNode {
   const { sideInset } = useContentLayout();
   const bottom = useBottomInset();
   const durationMs = useVisibleDurationMs();
-  const [pressCount, setPressCount] = useState(0);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -53,7 +52,6 @@ export function ActionToast(): ReactNode {
   }, [toast, setToast, durationMs]);
 
   function runAction(): void {
-    setPressCount(pressCount + 1);
     setToast(null);
     toast?.action.onPress();
   }
@@ -61,16 +59,20 @@ export function ActionToast(): ReactNode {
   // The guard outlasts the toast, so that a second tap cannot reach the row beneath it.
   return (
     <DoubleTapGuard
-      actionKey={pressCount}
+      actionKey={toast?.message}
       className="absolute min-h-16 justify-end"
       style={{ bottom, left: sideInset, right: sideInset }}
     >
       {toast && (
         <Animated.View entering={FadeInDown.duration(180)}>
           <View className="mx-5 mb-2.5 min-h-13 flex-row items-center gap-3 rounded-[26px] border border-border bg-overlay px-5 shadow-lg shadow-background">
-            <Text className="flex-1 py-2" numberOfLines={2}>
-              {toast.message}
-            </Text>
+            <Pressable
+              accessibilityHint="Dismisses this message"
+              onPress={() => setToast(null)}
+              className="min-h-11 flex-1 justify-center py-2"
+            >
+              <Text numberOfLines={2}>{toast.message}</Text>
+            </Pressable>
             <TextButton label={toast.action.label} onPress={runAction} />
           </View>
         </Animated.View>

@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 
-import { addFromSearch, getLibraryRow, selectTab } from "./app-actions";
+import { addFromSearch, getLibraryRow, removeFromLibrary, selectTab } from "./app-actions";
 import { test } from "./fixtures";
 
 test("a title added from Search is in the Library after a reload", async ({ page }) => {
@@ -11,4 +11,13 @@ test("a title added from Search is in the Library after a reload", async ({ page
   await selectTab(page, "Library");
 
   await expect(getLibraryRow(page, "Arrival")).toBeVisible();
+});
+
+test("a title removed from the sample library stays removed after a reload", async ({ page }) => {
+  await page.goto("/library?library=sample");
+  await removeFromLibrary(page, "Arrival");
+
+  await page.reload();
+
+  await expect(page.getByText("Watched · 49")).toBeVisible();
 });

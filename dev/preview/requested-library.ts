@@ -6,11 +6,17 @@ import { createAppStore } from "@/store/app-store";
 import { createPreparedLibrary, libraryNameSchema } from "../libraries/prepared-libraries";
 import { writeLibrary } from "../libraries/write-library";
 
-/** Adds the library that `?library=` names, and removes the parameter so that a reload does not. */
+/** False for a reload and for a history traversal. */
+function isNewNavigation(): boolean {
+  const [entry] = performance.getEntriesByType("navigation");
+  return entry instanceof PerformanceNavigationTiming && entry.type === "navigate";
+}
+
+/** Adds the library that `?library=` names. A reload adds nothing, so that changes to it persist. */
 export function writeRequestedLibrary({ openStorage, getCurrentTime }: Services): void {
-  const url = new URL(location.href);
-  const libraryName = libraryNameSchema.nullable().parse(url.searchParams.get("library"));
-  if (libraryName === null) return;
+  const searchParams = new URLSearchParams(location.search);
+  const libraryName = libraryNameSchema.nullable().parse(searchParams.get("library"));
+  if (libraryName === null || !isNewNavigation()) return;
 
   const store = createAppStore({
     openStorage,

@@ -6,6 +6,7 @@
   --glass-shadow: var(--glass-edge), 0 12px 40px #00000099;
   -webkit-font-smoothing: antialiased;
   -webkit-tap-highlight-color: transparent;
+  user-select: none;
 }
 
 /* Subpixel glyph positions, as on iOS. */

@@ -29,7 +29,7 @@ function NoCredits({ query }: { query: string }): ReactNode {
   ) : (
     <EmptyState
       icon="search_off"
-      title={`No matches for ‘${query}’`}
+      title={`No matches for '${query}'`}
       message="Try a name, a character or a job."
     />
   );

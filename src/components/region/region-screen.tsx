@@ -88,7 +88,7 @@ export function RegionScreen(): ReactNode {
           ) : (
             <EmptyState
               icon="public"
-              title={`No matches for ‘${query.trim()}’`}
+              title={`No matches for '${query.trim()}'`}
               message="Try the region’s English name. Offers aren’t available everywhere."
             />
           )

@@ -9,9 +9,9 @@ import { CatalogClientContext } from "@/hooks/use-catalog-client";
 import { type Services, ServicesContext } from "@/lib/services";
 import { createAppStore } from "@/store/app-store";
 
-export interface AppProvidersProps {
+interface AppProvidersProps {
   services: Services;
-  children?: ReactNode;
+  children: ReactNode;
 }
 
 /** Creates the store and the catalog clients from `services`, once per launch. */

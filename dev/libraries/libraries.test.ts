@@ -1,9 +1,9 @@
 import { countBy, sumBy } from "es-toolkit";
 
-import { createCatalogClient } from "@/catalog/catalog-client";
 import { fetchShowMetadata } from "@/jobs/fetch-title-metadata";
 import { inProgressShowsAtom } from "@/store/episodes/show-progress-atoms";
 
+import { createStubCatalog } from "../../tests/support/stub-catalog";
 import { START_TIME, TestDevice } from "../../tests/support/test-device";
 import { createCatalogStandIn } from "../catalog/catalog-stand-in";
 import { generateLibrary } from "./generate-library";
@@ -45,12 +45,7 @@ test("the sample library has five shows in progress", () => {
 
 test("a prepared episode list equals the one that the app fetches", async () => {
   const catalog = createCatalogStandIn({ getCurrentTime });
-  const client = createCatalogClient({
-    baseUrl: "http://localhost/3",
-    imageBaseUrl: "http://localhost/t/p",
-    accessToken: "test-token",
-    fetch: async (request) => catalog.app.fetch(request),
-  });
+  const { client } = createStubCatalog((request) => catalog.app.fetch(request));
 
   const prepared = toMetadataUpdate(catalog.findTitle("tv", SLOW_HORSES_ID)!, "US", START_TIME);
   const fetched = await fetchShowMetadata(new TestDevice().store, client, SLOW_HORSES_ID);

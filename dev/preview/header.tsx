@@ -8,7 +8,7 @@ import { SvgIcon } from "./svg-icon";
 function Header({ options, back, navigation }: NativeStackHeaderProps): ReactNode {
   const { title = "", headerTitle, headerSearchBarOptions } = options;
   const hasLargeTitle = options.headerLargeTitleEnabled === true;
-  const canGoBack = back !== undefined && options.headerBackVisible !== false;
+  const canGoBack = back !== undefined;
   const searchBar = headerSearchBarOptions && <SearchBar {...headerSearchBarOptions} />;
   const isSearchIntegrated = headerSearchBarOptions?.placement === "integratedButton";
 

@@ -45,8 +45,7 @@ function MenuItems({ actions, hasCheckColumn, onSelect }: MenuItemsProps): React
     const key = action.id ?? action.title;
     if (action.subactions) {
       return (
-        <div key={key} role="group" aria-label={action.title}>
-          {action.title && <h2>{action.title}</h2>}
+        <div key={key} role="group">
           <MenuItems
             actions={action.subactions}
             hasCheckColumn={hasCheckColumn}
@@ -62,7 +61,6 @@ function MenuItems({ actions, hasCheckColumn, onSelect }: MenuItemsProps): React
         key={key}
         role="menuitem"
         aria-current={action.state === "on"}
-        disabled={action.attributes?.disabled}
         data-destructive={action.attributes?.destructive}
         onClick={() => onSelect(action)}
       >
@@ -78,15 +76,8 @@ function MenuItems({ actions, hasCheckColumn, onSelect }: MenuItemsProps): React
   });
 }
 
-export function MenuView({
-  title,
-  actions,
-  onPressAction,
-  shouldOpenOnLongPress,
-  style,
-  testID,
-  children,
-}: MenuComponentProps): ReactNode {
+/** Implements the props of the native `MenuView` that the app uses. */
+export function MenuView({ actions, onPressAction, children }: MenuComponentProps): ReactNode {
   function selectAction(action: MenuAction): void {
     closeModal();
     onPressAction?.({ nativeEvent: { event: action.id ?? action.title } });
@@ -102,7 +93,6 @@ export function MenuView({
         closedby="any"
         style={getMenuPosition(event.currentTarget.getBoundingClientRect())}
       >
-        {title && <h2>{title}</h2>}
         <MenuItems
           actions={actions}
           hasCheckColumn={actions.some(hasState)}
@@ -113,12 +103,8 @@ export function MenuView({
   }
 
   return (
-    <View style={style} testID={testID}>
-      <div
-        className="menu-trigger"
-        onClickCapture={shouldOpenOnLongPress ? undefined : openMenu}
-        onContextMenu={shouldOpenOnLongPress ? openMenu : undefined}
-      >
+    <View>
+      <div className="menu-trigger" onClickCapture={openMenu}>
         {children}
       </div>
     </View>

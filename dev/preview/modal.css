@@ -12,10 +12,6 @@
     cursor: pointer;
   }
 
-  & button:disabled {
-    opacity: 0.4;
-  }
-
   & [data-destructive="true"] {
     color: var(--color-destructive);
   }
@@ -41,12 +37,6 @@
 
   &::backdrop {
     background: transparent;
-  }
-
-  & h2 {
-    padding: 6px 12px 2px;
-    color: var(--color-muted);
-    font-size: 13px;
   }
 
   & [role="menuitem"] {

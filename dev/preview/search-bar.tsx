@@ -16,7 +16,6 @@ export function SearchBar({
   placeholder = "Search",
   placement,
   onChangeText,
-  onSearchButtonPress,
   onCancelButtonPress,
 }: SearchBarProps): ReactNode {
   const inputRef = useRef<HTMLInputElement>(null);
@@ -70,7 +69,6 @@ export function SearchBar({
       onSubmit={(event) => {
         event.preventDefault();
         inputRef.current?.blur();
-        onSearchButtonPress?.(createSearchBarEvent(text));
       }}
     >
       <div className="search-field">

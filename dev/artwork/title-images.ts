@@ -10,8 +10,9 @@ const UNTITLED_POSTER_VIEW_BOX: Box = { x: -260, y: 0, width: 520, height: 780 }
 
 export function drawPoster(titleKey: string, title: string | undefined): string {
   const { drawScene, palette, lettering } = getTitleStyle(titleKey);
-  if (!title)
+  if (!title) {
     return createSvg({ palette, seed: titleKey, viewBox: UNTITLED_POSTER_VIEW_BOX }, drawScene);
+  }
   return createSvg({ palette, seed: titleKey, viewBox: POSTER_VIEW_BOX }, (canvas) => [
     drawScene(canvas),
     drawPosterTitle(canvas, title, lettering),

@@ -62,8 +62,9 @@ async function finishStep(step: Promise<void>): Promise<void> {
 async function previewFile(file: BinaryFile): Promise<ImportPreview> {
   await finishStep(startImport(context, [toPickedFile(file)]));
   const state = device.store.get(importStateAtom);
-  if (state.step !== "preview")
+  if (state.step !== "preview") {
     throw new Error(`Expected step "preview", received "${state.step}"`);
+  }
   return state.preview;
 }
 
@@ -73,8 +74,9 @@ async function importFile(file: BinaryFile): Promise<void> {
 
 async function undoLastImport(): Promise<void> {
   const state = device.store.get(importStateAtom);
-  if (state.step !== "summary")
+  if (state.step !== "summary") {
     throw new Error(`Expected step "summary", received "${state.step}"`);
+  }
   await finishStep(undoImport(context, state.result));
 }
 

@@ -29,8 +29,9 @@ export function getAlert(): Alert | null {
 
 export async function answerAlert(buttonText: string): Promise<void> {
   const button = visibleAlert?.buttons.find(({ text }) => text === buttonText);
-  if (!button)
+  if (!button) {
     throw new Error(`No button "${buttonText}" in alert ${JSON.stringify(visibleAlert)}`);
+  }
   visibleAlert = null;
   await act(async () => button.onPress?.());
   await advanceTime();

@@ -110,8 +110,9 @@ export function getMenuActionTitles(menuLabel: string | RegExp): string[] {
 
 export async function chooseMenuAction(menuLabel: string | RegExp, title: string): Promise<void> {
   const action = getMenuActions(menuLabel).find(({ props }) => props.label === title);
-  if (!action)
+  if (!action) {
     throw new Error(`No action "${title}" among: ${getMenuActionTitles(menuLabel).join(", ")}`);
+  }
   if (action.props.onButtonPress) fireEvent(action, "buttonPress");
   else fireEvent(action, "isOnChange", { nativeEvent: { isOn: !action.props.isOn } });
   await advanceTime();

@@ -35,8 +35,9 @@ export function SeasonList({ show, seasons, isRefreshing, onRetry }: SeasonListP
   );
 
   function renderRow(row: TrackerRow): ReactElement {
-    if (row.type === "episode")
+    if (row.type === "episode") {
       return <EpisodeCheckRow show={show} isLast={row.isLast} {...row.entry} />;
+    }
     const { season, isExpanded } = row;
     if (season.entries === null) {
       const name = formatSeasonName(season.season);

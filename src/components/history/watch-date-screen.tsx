@@ -26,8 +26,9 @@ export function WatchDateScreen({ entry }: { entry: HistoryEntry }): ReactNode {
 
   function saveDate(date: CalendarDate | null): void {
     const message = `Date set to ${date === null ? "unknown" : formatDate(date)}`;
-    if (writeLibrary((store) => setWatchDate(store, entry, date), message))
+    if (writeLibrary((store) => setWatchDate(store, entry, date), message)) {
       router.dismissTo("/history");
+    }
   }
 
   return (

@@ -53,10 +53,11 @@ export function Hero({ feed, scrollOffset }: HeroProps): ReactNode {
   if (!section) return <View style={{ height: insets.top }} />;
 
   function renderSection({ label, items, isLoading, error }: HeroSection): ReactNode {
-    if (items.length > 0)
+    if (items.length > 0) {
       return (
         <HeroCarousel key={label} slides={items} height={height} scrollOffset={scrollOffset} />
       );
+    }
     if (isLoading) return <HeroSkeleton height={height} />;
     return (
       <View className="grow justify-end" style={{ paddingTop: insets.top }}>

@@ -44,7 +44,7 @@ export function MatchSearch({
 
   function renderPlaceholder(): ReactNode {
     if (search.isFetching) return <TitleRowsSkeleton />;
-    if (search.error)
+    if (search.error) {
       return (
         <CatalogFailureState
           title="Couldn’t search"
@@ -52,6 +52,7 @@ export function MatchSearch({
           onRetry={() => void search.refetch()}
         />
       );
+    }
     return query === null ? (
       <EmptyState
         icon="search"

@@ -13,8 +13,9 @@ import { ReasonRow } from "./reason-row";
 
 function describeMatch(match: TitleMatch): { icon: IconName; reason: string } {
   if (match.status === "failed") return { icon: "error", reason: "The catalog didn’t answer" };
-  if (match.status === "ambiguous")
+  if (match.status === "ambiguous") {
     return { icon: "help", reason: `${match.candidates.length} titles have this name` };
+  }
   return { icon: "search", reason: "No match in the catalog" };
 }
 

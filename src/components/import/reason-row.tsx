@@ -45,12 +45,13 @@ export function ReasonRow({ icon, name, reason, detail, onPress }: ReasonRowProp
     </>
   );
 
-  if (!onPress)
+  if (!onPress) {
     return (
       <View accessible aria-label={label} className={ROW_CLASS_NAME}>
         {content}
       </View>
     );
+  }
   return (
     <Pressable
       role="button"

@@ -17,9 +17,11 @@ export function useChooseFiles(): () => void {
     const pickedFiles = await files.pickFiles().catch(() => null);
     isPickingRef.current = false;
 
-    if (pickedFiles === null)
+    if (pickedFiles === null) {
       showAlert("Couldn’t open your files", "Save the export in Files, then try again.");
-    else if (pickedFiles.length > 0) await startImport(context, pickedFiles);
+    } else if (pickedFiles.length > 0) {
+      await startImport(context, pickedFiles);
+    }
   }
   return () => void chooseFiles();
 }

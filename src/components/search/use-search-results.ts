@@ -47,8 +47,9 @@ export function useSearchResults(
   const updateRecentSearches = useSetAtom(recentSearchesAtom);
   const hasMatches = Boolean(request.data?.length);
   useEffect(() => {
-    if (query !== null && hasMatches)
+    if (query !== null && hasMatches) {
       updateRecentSearches((queries) => addRecentSearch(queries, query));
+    }
   }, [query, hasMatches, updateRecentSearches]);
 
   function getPaging(): SearchResults["paging"] {

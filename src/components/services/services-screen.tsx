@@ -54,7 +54,7 @@ export function ServicesScreen(): ReactNode {
 
   function renderEmptyList(): ReactElement {
     if (isLoading) return <ServiceRowsSkeleton />;
-    if (!providers)
+    if (!providers) {
       return (
         <CatalogFailureState
           title="Couldn’t load the services"
@@ -62,6 +62,7 @@ export function ServicesScreen(): ReactNode {
           onRetry={() => void refetch()}
         />
       );
+    }
     return (
       <EmptyState
         icon="search_off"

@@ -1,3 +1,4 @@
+import { DAY_MS } from "@/core/dates/durations";
 import type { AppStore } from "@/store/app-store";
 import { markEpisode } from "@/store/episodes/episode-actions";
 import { showProgressAtom } from "@/store/episodes/show-progress-atoms";
@@ -123,4 +124,18 @@ test("signing in to an account with an earlier Delete all keeps the recent searc
   await syncInOrder(phone, tablet);
 
   expect(tablet.store.get(recentSearchesAtom)).toEqual(["dark"]);
+});
+
+test("no id stays on the device once the tombstones of a Delete all are purged", async () => {
+  const device = new TestDevice();
+  markEpisode(device.store, DARK, createEpisode(1, 1));
+  await deleteOnThisDevice(device);
+
+  device.now += 31 * DAY_MS;
+  await device.sync();
+
+  expect(device.openStorage("library").getAllKeys().sort()).toEqual([
+    "records/libraryReset",
+    "syncState",
+  ]);
 });

@@ -53,6 +53,12 @@ export class RecordTable {
   /** If the storage write throws, memory keeps the previous group. */
   setGroup(groupKey: string, group: RecordGroup): void {
     writeGroup(this.storage, groupKey, group);
+    if (group.length === 0) {
+      this.groupKeys.delete(groupKey);
+      this.loadedGroups.delete(groupKey);
+      this.summaries.delete(groupKey);
+      return;
+    }
     this.groupKeys.add(groupKey);
     this.loadedGroups.set(groupKey, group);
     this.loadSummary(groupKey);

@@ -7,16 +7,17 @@ import {
   getMovieWatchTotal,
   getShowWatchTotals,
   type WatchedTitle,
+  type WatchTotal,
   watchTotalSchema,
 } from "@/core/history/watch-totals";
 import { timeZoneOffsetAtom } from "@/store/environment";
 import {
+  allMarksRevisionAtom,
   episodeMarksAtom,
   libraryItemsAtom,
   libraryStorageAtom,
-  markRevisionAtom,
 } from "@/store/library-atoms";
-import { episodeListWriteCountAtom } from "@/store/metadata/metadata-state";
+import { allEpisodeListsWriteCountAtom } from "@/store/metadata/metadata-state";
 import { episodeListAtom, titleMetadataLookupAtom } from "@/store/metadata/title-metadata-atoms";
 import { ShowValueCache } from "@/store/storage/show-value-cache";
 import { getWatchTotalsKey } from "@/store/storage/storage-keys";
@@ -34,31 +35,29 @@ export const resolvedMarksAtom = atomFamily((tmdbId: number) =>
   atom((get) => resolveMarks(get(episodeListAtom(tmdbId)), get(episodeMarksAtom(tmdbId)))),
 );
 
-/** Marks and episodes are read only if the stored totals are outdated. */
-const showWatchTotalsAtom = atomFamily((tmdbId: number) =>
-  atom((get) => {
-    get(markRevisionAtom(tmdbId));
-    get(episodeListWriteCountAtom(tmdbId));
-    const cache = get(totalsCacheAtom);
-    const timeZoneOffset = get(timeZoneOffsetAtom);
+/** The titles in Watched, and the Watchlist's shows that have marks. */
+export const watchedTitlesAtom = atom((get) => {
+  get(allMarksRevisionAtom);
+  get(allEpisodeListsWriteCountAtom);
+  const cache = get(totalsCacheAtom);
+  const timeZoneOffset = get(timeZoneOffsetAtom);
+  const findMetadata = get(titleMetadataLookupAtom);
+
+  /** Reads marks and episodes only if the stored totals are outdated. */
+  function loadShowTotals(tmdbId: number): WatchTotal[] {
     const entry = cache.getValue(tmdbId);
     if (entry?.timeZoneOffset === timeZoneOffset) return entry.totals;
-
     const totals = getShowWatchTotals(get(resolvedMarksAtom(tmdbId)));
     cache.setValue(tmdbId, { timeZoneOffset, totals });
     return totals;
-  }),
-);
+  }
 
-/** The titles in Watched, and the Watchlist's shows that have marks. */
-export const watchedTitlesAtom = atom((get) => {
-  const findMetadata = get(titleMetadataLookupAtom);
   const titles: WatchedTitle[] = [];
   for (const item of get(libraryItemsAtom).values()) {
     const metadata = findMetadata(item.key);
     const isShow = item.mediaType === "tv";
     const totals = isShow
-      ? get(showWatchTotalsAtom(item.tmdbId))
+      ? loadShowTotals(item.tmdbId)
       : [getMovieWatchTotal(item, metadata?.runtimeMinutes ?? null)];
     if (item.list === "watched" || (isShow && totals.length > 0)) {
       titles.push({ item, totals, genreIds: metadata?.genreIds ?? null });

@@ -24,6 +24,4 @@ export function writeRequestedLibrary({ openStorage, getCurrentTime }: Services)
     deviceRegion: getLocales()[0].regionCode,
   });
   writeLibrary(store, createPreparedLibrary(libraryName, getCurrentTime));
-  url.searchParams.delete("library");
-  history.replaceState(null, "", url);
 }

@@ -1,11 +1,16 @@
 import { render, screen } from "@testing-library/react-native";
 import type { ReactElement } from "react";
 import { Text, View } from "react-native";
+import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 
 import { ScreenList } from "./screen-list";
 
 function createList(names: string[]): ReactElement {
-  return <ScreenList data={names} renderItem={({ item }) => <Text>{item}</Text>} />;
+  return (
+    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+      <ScreenList data={names} renderItem={({ item }) => <Text>{item}</Text>} />
+    </SafeAreaInsetsContext>
+  );
 }
 
 test("a late layout event of a removed row is ignored", () => {

@@ -11,7 +11,7 @@ import { createAppStore } from "@/store/app-store";
 
 interface AppProvidersProps {
   services: Services;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** Creates the store and the catalog clients from `services`, once per launch. */

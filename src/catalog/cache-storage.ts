@@ -1,4 +1,4 @@
-import { sumBy } from "es-toolkit";
+import { attempt, sumBy } from "es-toolkit";
 
 import type { Timestamp } from "@/core/dates/calendar-date";
 import type { KeyValueStorage } from "@/core/key-value-storage";
@@ -93,5 +93,6 @@ export function createCacheStorage(
     }
   }
 
-  return { getItem, setItem, removeItem };
+  // A response that cannot be stored is requested again after the next launch.
+  return { getItem, setItem: (key, entry) => void attempt(() => setItem(key, entry)), removeItem };
 }

@@ -1,7 +1,9 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { DOUBLE_TAP_INTERVAL_MS } from "@/components/ui/double-tap-guard";
+import { dismissTitle } from "@/store/library-actions";
 
+import { getAlert } from "./support/alerts";
 import { advanceTime } from "./support/clock";
 import { createFile, toPickedFile } from "./support/import-fixtures";
 import {
@@ -12,6 +14,7 @@ import {
   typeInSearchBar,
 } from "./support/interactions";
 import { renderApp } from "./support/render-app";
+import { ARRIVAL, HEAT } from "./support/title-fixtures";
 
 const TRACKER_PATH = "/episodes/95396";
 
@@ -26,6 +29,16 @@ describe("a second tap at the same position", () => {
     await pressButton("Mark S1E1 watched");
     await pressImmediately("Mark S1E2 watched");
     expect(screen.getByText("1/19")).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["/", "Add Severance to Watchlist", "Remove Severance from Watchlist"],
+    ["/title/tv/95396", "Watchlist", "Watchlist"],
+  ])("does not offer to remove a title added on %s", async (path, firstName, secondName) => {
+    await renderApp({ path });
+    await pressButton(firstName);
+    await pressImmediately(secondName);
+    expect(getAlert()).toBeNull();
   });
 
   test("does not unmark a season", async () => {
@@ -81,6 +94,16 @@ describe("a second tap at the same position", () => {
     await pressButton("Not tonight");
     await pressImmediately("Not tonight");
     expect(screen.getByText("Where to watch")).toBeOnTheScreen();
+  });
+
+  test("does not restore a second dismissed title", async () => {
+    await renderApp({
+      path: "/not-interested",
+      prepare: ({ store }) => [HEAT, ARRIVAL].forEach((title) => dismissTitle(store, title)),
+    });
+    await pressButton("Restore Arrival");
+    await pressImmediately("Restore Heat");
+    expect(screen.getByText("Heat")).toBeOnTheScreen();
   });
 
   test("does not undo an import", async () => {

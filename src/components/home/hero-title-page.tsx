@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { useNotInterestedItem } from "@/components/recommendations/use-not-interested-item";
 import { useListMenuItems } from "@/components/titles/use-list-menu-items";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { IconCircle } from "@/components/ui/icon-circle";
 import { Menu } from "@/components/ui/menu";
 import { PillButton } from "@/components/ui/pill-button";
@@ -20,26 +21,27 @@ function WatchlistButton({ title }: { title: TitleSummary }): ReactNode {
   const list = useLibraryItem(title)?.list;
   const { addToList, confirmRemoval } = useListActions();
 
-  if (list) {
-    return (
-      <PillButton
-        label={LIST_LABELS[list]}
-        accessibilityLabel={`Remove ${title.title} from ${LIST_LABELS[list]}`}
-        icon="check"
-        variant={list}
-        className="min-w-38"
-        onPress={() => confirmRemoval(title)}
-      />
-    );
-  }
   return (
-    <PillButton
-      label={LIST_LABELS.watchlist}
-      accessibilityLabel={`Add ${title.title} to Watchlist`}
-      icon="add"
-      className="min-w-38"
-      onPress={() => addToList(title, "watchlist")}
-    />
+    <DoubleTapGuard actionKey={list}>
+      {list ? (
+        <PillButton
+          label={LIST_LABELS[list]}
+          accessibilityLabel={`Remove ${title.title} from ${LIST_LABELS[list]}`}
+          icon="check"
+          variant={list}
+          className="min-w-38"
+          onPress={() => confirmRemoval(title)}
+        />
+      ) : (
+        <PillButton
+          label={LIST_LABELS.watchlist}
+          accessibilityLabel={`Add ${title.title} to Watchlist`}
+          icon="add"
+          className="min-w-38"
+          onPress={() => addToList(title, "watchlist")}
+        />
+      )}
+    </DoubleTapGuard>
   );
 }
 

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 
 import { TitleRow } from "@/components/titles/title-row";
 import { TitleTags } from "@/components/titles/title-tags";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ScreenList } from "@/components/ui/screen-list";
 import { Text } from "@/components/ui/text";
@@ -50,25 +51,27 @@ export function NotInterestedScreen(): ReactNode {
   return (
     <>
       <Stack.Screen options={{ title: "Not interested" }} />
-      <ScreenList
-        data={dismissals}
-        keyExtractor={getTitleKey}
-        renderItem={({ item }) => <DismissalRow dismissal={item} />}
-        ListHeaderComponent={
-          dismissals.length > 0 ? (
-            <Text color="muted" className="px-4 pt-2 pb-3">
-              These titles are left out of your recommendations.
-            </Text>
-          ) : null
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon="visibility_off"
-            title="Nothing dismissed"
-            message="Choose “Not interested” on a recommendation to stop seeing it. You can restore it here."
-          />
-        }
-      />
+      <DoubleTapGuard actionKey={dismissals.length} className="flex-1">
+        <ScreenList
+          data={dismissals}
+          keyExtractor={getTitleKey}
+          renderItem={({ item }) => <DismissalRow dismissal={item} />}
+          ListHeaderComponent={
+            dismissals.length > 0 ? (
+              <Text color="muted" className="px-4 pt-2 pb-3">
+                These titles are left out of your recommendations.
+              </Text>
+            ) : null
+          }
+          ListEmptyComponent={
+            <EmptyState
+              icon="visibility_off"
+              title="Nothing dismissed"
+              message="Choose “Not interested” on a recommendation to stop seeing it. You can restore it here."
+            />
+          }
+        />
+      </DoubleTapGuard>
     </>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import type { LibraryList } from "@/core/library/library-item";
 import type { TitleSnapshot } from "@/core/titles/title";
 import { useLibraryItem } from "@/hooks/use-library-item";
@@ -18,14 +19,16 @@ function ListButton({ title, list }: ListButtonProps): ReactNode {
   const isSelected = useLibraryItem(title)?.list === list;
   const { addToList, confirmRemoval } = useListActions();
   return (
-    <Button
-      label={LIST_LABELS[list]}
-      icon={LIST_ICONS[list]}
-      variant={isSelected ? list : "secondary"}
-      isSelected={isSelected}
-      className="min-w-[47%] grow px-3"
-      onPress={() => (isSelected ? confirmRemoval(title) : addToList(title, list))}
-    />
+    <DoubleTapGuard actionKey={isSelected} className="min-w-[47%] grow">
+      <Button
+        label={LIST_LABELS[list]}
+        icon={LIST_ICONS[list]}
+        variant={isSelected ? list : "secondary"}
+        isSelected={isSelected}
+        className="grow px-3"
+        onPress={() => (isSelected ? confirmRemoval(title) : addToList(title, list))}
+      />
+    </DoubleTapGuard>
   );
 }
 

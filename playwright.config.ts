@@ -8,6 +8,7 @@ const baseURL = `http://localhost:${port}`;
 export default defineConfig({
   testDir: "e2e",
   globalSetup: "./e2e/build-bundle.ts",
+  fullyParallel: true,
   workers: 1,
   timeout: 180_000,
   expect: { timeout: 20_000 },
@@ -22,9 +23,10 @@ export default defineConfig({
   projects: [
     { name: "e2e" },
     { name: "screenshots", testMatch: "screenshots/capture.ts", use: { deviceScaleFactor: 2 } },
+    { name: "timings", testMatch: "timings/screens.ts" },
   ],
   webServer: {
-    command: `npm run dev -- --port ${port}`,
+    command: `npm run dev -- --port ${port} ${process.env.E2E_PRODUCTION ? "--production" : ""}`,
     url: `${baseURL}/status`,
     timeout: 180_000,
     // CI turns off Metro's file watcher. The empty values keep the tests on the catalog stand-in.

@@ -48,6 +48,17 @@ test.each([
   },
 );
 
+test("a change re-renders no row of a hidden Library", async () => {
+  const app = await renderApp({ path: "/library", library: [{ name: "Arrival" }] });
+  await selectTab("Settings");
+  jest.mocked(SwipeRow).mockClear();
+
+  act(() => void rateTitle(app.getStore(), ARRIVAL, 3));
+  await advanceTime(MINUTE_MS);
+
+  expect(SwipeRow).not.toHaveBeenCalled();
+});
+
 test("opening, sorting, filtering and searching the Library makes no catalog request", async () => {
   const { requests } = await renderApp({ path: "/settings", library: "sample" });
   await advanceTime(5 * MINUTE_MS);

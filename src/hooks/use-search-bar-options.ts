@@ -1,13 +1,13 @@
 import type { SearchBarProps } from "react-native-screens";
 
-import { useThemeColor } from "./use-theme-color";
+import { getThemeColor } from "@/lib/theme-colors";
 
 /** Returns `headerSearchBarOptions` for a native search bar that stays visible below the title. */
 export function useSearchBarOptions(
   placeholder: string,
   onChangeText: (text: string) => void,
 ): SearchBarProps {
-  const foregroundColor = useThemeColor("foreground");
+  const foregroundColor = getThemeColor("foreground");
   return {
     placeholder,
     placement: "stacked",
@@ -16,9 +16,9 @@ export function useSearchBarOptions(
     hideWhenScrolling: false,
     obscureBackground: false,
     headerIconColor: foregroundColor,
-    hintTextColor: useThemeColor("muted"),
+    hintTextColor: getThemeColor("muted"),
     textColor: foregroundColor,
-    tintColor: useThemeColor("accent"),
+    tintColor: getThemeColor("accent"),
     onChangeText: (event) => onChangeText(event.nativeEvent.text),
     onCancelButtonPress: () => onChangeText(""),
   };

@@ -33,7 +33,9 @@ jest.mock("uniwind", () => {
   const stylesheet = require("node:fs").readFileSync("src/global.css", "utf8");
   return {
     ...jest.requireActual("uniwind"),
-    useCSSVariable: (name: string) => new RegExp(`${name}: (.+);`).exec(stylesheet)?.[1],
+    Uniwind: {
+      getCSSVariable: (name: string) => new RegExp(`${name}: (.+);`).exec(stylesheet)?.[1],
+    },
   };
 });
 

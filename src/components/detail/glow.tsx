@@ -2,12 +2,12 @@ import { type ReactNode, useId } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { Defs, RadialGradient, Rect, Stop } from "react-native-svg";
 
-import { useThemeColor } from "@/hooks/use-theme-color";
+import { getThemeColor } from "@/lib/theme-colors";
 
 /** A radial accent gradient that covers its parent, for a header without artwork. */
 export function Glow(): ReactNode {
   const gradientId = useId();
-  const color = useThemeColor("accent");
+  const color = getThemeColor("accent");
   return (
     <Svg
       aria-hidden

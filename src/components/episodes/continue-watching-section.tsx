@@ -1,9 +1,9 @@
-import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 
 import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { HorizontalList } from "@/components/ui/horizontal-list";
 import { Section } from "@/components/ui/section";
+import { useFocusedAtomValue } from "@/hooks/use-focused-atom-value";
 import { inProgressShowsAtom } from "@/store/episodes/show-progress-atoms";
 
 import { InProgressShowCard } from "./in-progress-show-card";
@@ -11,7 +11,7 @@ import { useStableShowOrder } from "./use-stable-show-order";
 
 /** Renders nothing unless a show has the status Watching. */
 export function ContinueWatchingSection(): ReactNode {
-  const shows = useStableShowOrder(useAtomValue(inProgressShowsAtom));
+  const shows = useStableShowOrder(useFocusedAtomValue(inProgressShowsAtom));
   if (shows.length === 0) return null;
   return (
     <Section icon="play_circle" title="Continue watching">

@@ -8,6 +8,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { ScreenList } from "@/components/ui/screen-list";
 import { Text } from "@/components/ui/text";
 import type { HistoryEntry } from "@/core/history/history";
+import { useFocusedAtomValue } from "@/hooks/use-focused-atom-value";
 import { formatRelativeDate } from "@/lib/format-date";
 import { MEDIA_TYPE_OPTIONS } from "@/lib/labels";
 import { todayAtom } from "@/store/environment";
@@ -27,8 +28,10 @@ const INITIAL_QUERY: HistoryQuery = { mediaType: null, isUndatedOnly: false, pag
 export function HistoryScreen(): ReactNode {
   const [query, setQuery] = useState(INITIAL_QUERY);
   // jotai requires a stable atom, so this memoization is not left to React Compiler.
-  const { entries, hasNextPage } = useAtomValue(useMemo(() => createHistoryAtom(query), [query]));
-  const hasHistory = useAtomValue(hasHistoryAtom);
+  const { entries, hasNextPage } = useFocusedAtomValue(
+    useMemo(() => createHistoryAtom(query), [query]),
+  );
+  const hasHistory = useFocusedAtomValue(hasHistoryAtom);
   const today = useAtomValue(todayAtom);
   const setEditedEntry = useSetAtom(editedEntryAtom);
 

@@ -10,9 +10,9 @@ import { ScreenScrollView } from "@/components/ui/screen-scroll-view";
 import { type CalendarDate, toCalendarDate, toLocalNoon } from "@/core/dates/calendar-date";
 import type { HistoryEntry } from "@/core/history/history";
 import { useLibraryWrite } from "@/hooks/use-library-write";
-import { useThemeColor } from "@/hooks/use-theme-color";
 import { formatDate } from "@/lib/format-date";
 import { useServices } from "@/lib/services";
+import { getThemeColor } from "@/lib/theme-colors";
 import { todayAtom } from "@/store/environment";
 import { setWatchDate } from "@/store/history/history-actions";
 
@@ -42,7 +42,7 @@ export function WatchDateScreen({ entry }: { entry: HistoryEntry }): ReactNode {
               display="inline"
               presentation="inline"
               themeVariant="dark"
-              accentColor={useThemeColor("accent")}
+              accentColor={getThemeColor("accent")}
               value={new Date(toLocalNoon(selectedDate))}
               maximumDate={endOfDay(toLocalNoon(today))}
               onValueChange={(_event, date) => setSelectedDate(toCalendarDate(date.getTime()))}

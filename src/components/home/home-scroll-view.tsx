@@ -10,7 +10,7 @@ import Animated, {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useContentLayout } from "@/hooks/use-content-layout";
-import { useThemeColor } from "@/hooks/use-theme-color";
+import { getThemeColor } from "@/lib/theme-colors";
 
 /** The scroll offset at which the status bar's background is fully visible. */
 const STATUS_BAR_FADE_DISTANCE = 48;
@@ -44,7 +44,7 @@ export function HomeScrollView({
   const [isRefreshing, setIsRefreshing] = useState(false);
   const insets = useSafeAreaInsets();
   const { sideInset } = useContentLayout();
-  const spinnerColor = useThemeColor("foreground");
+  const spinnerColor = getThemeColor("foreground");
   const scrollOffset = useSharedValue(0);
   const trackScrollOffset = useAnimatedScrollHandler(({ contentOffset }) => {
     scrollOffset.set(contentOffset.y);
@@ -68,7 +68,7 @@ export function HomeScrollView({
             progressViewOffset={insets.top}
             tintColor={spinnerColor}
             colors={[spinnerColor]}
-            progressBackgroundColor={useThemeColor("overlay")}
+            progressBackgroundColor={getThemeColor("overlay")}
             // iOS draws the spinner behind the content, where the stretched artwork would hide it.
             style={{ zIndex: 1 }}
           />

@@ -9,7 +9,7 @@ import { Icon } from "@/components/ui/icon";
 import { ScalePressable } from "@/components/ui/scale-pressable";
 import { Text } from "@/components/ui/text";
 import { getTitleKey, type TitleSnapshot } from "@/core/titles/title";
-import { useThemeColor } from "@/hooks/use-theme-color";
+import { getThemeColor } from "@/lib/theme-colors";
 
 const MAX_POSTER_COUNT = 3;
 const POSTER_WIDTH = 48;
@@ -44,7 +44,7 @@ interface PromptCardProps {
 
 /** A card that leads from Home to another screen. */
 export function PromptCard({ heading, message, titles, href }: PromptCardProps): ReactNode {
-  const accentColor = useThemeColor("accent");
+  const accentColor = getThemeColor("accent");
   return (
     <View className="px-4 pt-6">
       <ScalePressable

@@ -5,8 +5,8 @@ import { Card } from "@/components/ui/card";
 import { Separator } from "@/components/ui/separator";
 import { Text } from "@/components/ui/text";
 import { getImportTotals, type ImportPlan } from "@/core/imports/import-plan";
-import type { ContentColor } from "@/hooks/use-theme-color";
 import { formatCount, formatNumber, joinLabel, joinMetadata } from "@/lib/format-text";
+import type { ContentColor } from "@/lib/theme-colors";
 
 interface TotalProps {
   label: string;

@@ -6,6 +6,7 @@ import { SyncBanner } from "@/components/sync/sync-banner";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Text } from "@/components/ui/text";
 import { libraryListSchema } from "@/core/library/library-item";
+import { useFocusedAtomValue } from "@/hooks/use-focused-atom-value";
 import { formatCount, formatNumber, joinMetadata } from "@/lib/format-text";
 import { LIST_LABELS } from "@/lib/labels";
 import {
@@ -20,10 +21,10 @@ import { LibrarySortButton } from "./library-sort-button";
 
 /** Everything above the Library's rows. */
 export function LibraryControls(): ReactNode {
-  const itemsByList = useAtomValue(itemsByListAtom);
+  const itemsByList = useFocusedAtomValue(itemsByListAtom);
   const selectedList = useAtomValue(selectedListAtom);
   const selectList = useSetAtom(selectListAtom);
-  const visibleCount = useAtomValue(visibleItemsAtom).length;
+  const visibleCount = useFocusedAtomValue(visibleItemsAtom).length;
 
   const listOptions = libraryListSchema.options.map((list) => {
     const itemCount = itemsByList[list].length;

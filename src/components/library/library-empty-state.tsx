@@ -6,6 +6,7 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { getOtherList } from "@/core/library/library-filter";
 import type { LibraryList } from "@/core/library/library-item";
+import { useFocusedAtomValue } from "@/hooks/use-focused-atom-value";
 import { LIST_LABELS } from "@/lib/labels";
 import {
   itemsByListAtom,
@@ -67,6 +68,6 @@ function NoMatchingItems({ list }: { list: LibraryList }): ReactNode {
 
 export function LibraryEmptyState(): ReactNode {
   const list = useAtomValue(selectedListAtom);
-  const hasItems = useAtomValue(itemsByListAtom)[list].length > 0;
+  const hasItems = useFocusedAtomValue(itemsByListAtom)[list].length > 0;
   return hasItems ? <NoMatchingItems list={list} /> : <EmptyList list={list} />;
 }

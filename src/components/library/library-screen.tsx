@@ -1,11 +1,12 @@
 import { router, Stack, useFocusEffect } from "expo-router";
-import { useAtom, useAtomValue, useSetAtom } from "jotai";
+import { useAtom, useSetAtom } from "jotai";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { SearchableList } from "@/components/ui/searchable-list";
 import type { LibraryItem } from "@/core/library/library-item";
+import { useFocusedAtomValue } from "@/hooks/use-focused-atom-value";
 import { useSearchBarOptions } from "@/hooks/use-search-bar-options";
 import {
   libraryQueryAtom,
@@ -41,7 +42,7 @@ function renderHeaderButtons(): ReactNode {
 }
 
 export function LibraryScreen(): ReactNode {
-  const items = useAtomValue(visibleItemsAtom);
+  const items = useFocusedAtomValue(visibleItemsAtom);
   const [query, setQuery] = useAtom(libraryQueryAtom);
   const searchBarOptions = useSearchBarOptions("Search your library", setQuery);
   useFocusEffect(useSetAtom(selectNonEmptyListAtom));

@@ -1,14 +1,14 @@
 import { DarkTheme, Stack, ThemeProvider } from "expo-router";
 import type { ReactNode } from "react";
 
-import { useThemeColor } from "@/hooks/use-theme-color";
+import { getThemeColor } from "@/lib/theme-colors";
 
 import { useStackOptions } from "./use-stack-options";
 
 /** Holds the tabs and every screen that is pushed over them. */
 export function RootStack(): ReactNode {
-  const background = useThemeColor("background");
-  const primary = useThemeColor("accent");
+  const background = getThemeColor("background");
+  const primary = getThemeColor("accent");
   const colors = { ...DarkTheme.colors, background, card: background, primary };
   return (
     <ThemeProvider value={{ ...DarkTheme, colors }}>

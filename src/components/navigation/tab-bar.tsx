@@ -1,8 +1,8 @@
 import { NativeTabs, type NativeTabsProps } from "expo-router/unstable-native-tabs";
 import type { ReactNode } from "react";
 
-import { useThemeColor } from "@/hooks/use-theme-color";
 import { playSelectionHaptic } from "@/lib/haptics";
+import { getThemeColor } from "@/lib/theme-colors";
 
 const TABS = [
   { routeName: "(home)", label: "Home", sf: "house", md: "home" },
@@ -13,10 +13,10 @@ const TABS = [
 
 /** Android would take these colours from the wallpaper. iOS keeps its own material. */
 function useAndroidColors(): NativeTabsProps | null {
-  const backgroundColor = useThemeColor("card");
-  const iconColor = useThemeColor("muted");
-  const indicatorColor = useThemeColor("overlay");
-  const rippleColor = useThemeColor("separator");
+  const backgroundColor = getThemeColor("card");
+  const iconColor = getThemeColor("muted");
+  const indicatorColor = getThemeColor("overlay");
+  const rippleColor = getThemeColor("separator");
   if (process.env.EXPO_OS !== "android") return null;
   const labelStyle = { color: iconColor };
   return { backgroundColor, iconColor, indicatorColor, labelStyle, rippleColor };
@@ -26,7 +26,7 @@ export function TabBar(): ReactNode {
   return (
     <NativeTabs
       {...useAndroidColors()}
-      tintColor={useThemeColor("accent")}
+      tintColor={getThemeColor("accent")}
       labelVisibilityMode="labeled"
       disableTransparentOnScrollEdge
       screenListeners={{ tabPress: playSelectionHaptic }}

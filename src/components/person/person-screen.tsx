@@ -1,5 +1,4 @@
 import { useQuery } from "@tanstack/react-query";
-import { useAtomValue } from "jotai";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
@@ -18,6 +17,7 @@ import { type FilmographyFilter, filterFilmography } from "@/core/credits/filmog
 import { countWatchedTitles } from "@/core/library/library-overlap";
 import { getTitleKey } from "@/core/titles/title";
 import { useCatalogClient } from "@/hooks/use-catalog-client";
+import { useFocusedAtomValue } from "@/hooks/use-focused-atom-value";
 import { libraryItemsAtom } from "@/store/library-atoms";
 
 import { FilmographyRow } from "./filmography-row";
@@ -43,7 +43,7 @@ const EMPTY_TITLES: Record<FilmographyFilter, string> = {
 export function PersonScreen({ personId }: { personId: number }): ReactNode {
   const client = useCatalogClient();
   const { data: person, error, refetch } = useQuery(getPersonQueryOptions(client, personId));
-  const libraryItems = useAtomValue(libraryItemsAtom);
+  const libraryItems = useFocusedAtomValue(libraryItemsAtom);
   const [filter, setFilter] = useState<FilmographyFilter>("all");
   const insets = useSafeAreaInsets();
   const scrollOffset = useSharedValue(0);

@@ -7,6 +7,7 @@ import { ChipRow, ChoiceChips } from "@/components/ui/chip";
 import { ScreenScrollView } from "@/components/ui/screen-scroll-view";
 import { getStatistics, getWatchYears } from "@/core/history/statistics";
 import type { WatchedTitle } from "@/core/history/watch-totals";
+import { useFocusedAtomValue } from "@/hooks/use-focused-atom-value";
 import { formatCount } from "@/lib/format-text";
 import { todayAtom } from "@/store/environment";
 import { watchedTitlesAtom } from "@/store/history/watched-title-atoms";
@@ -49,7 +50,7 @@ function StatisticsContent({ titles }: { titles: WatchedTitle[] }): ReactNode {
 }
 
 export function StatisticsScreen(): ReactNode {
-  const titles = useAtomValue(watchedTitlesAtom);
+  const titles = useFocusedAtomValue(watchedTitlesAtom);
   return (
     <>
       <Stack.Screen options={{ title: "Statistics" }} />

@@ -1,4 +1,3 @@
-import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -7,6 +6,7 @@ import { IconCircle } from "@/components/ui/icon-circle";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
+import { useFocusedAtomValue } from "@/hooks/use-focused-atom-value";
 import { useServices } from "@/lib/services";
 import { syncStatusAtom } from "@/sync/sync-status";
 
@@ -22,7 +22,7 @@ const ICON_STYLES = {
 
 export function SyncStatusCard(): ReactNode {
   const hasCloud = useServices().cloudStore !== null;
-  const status = useAtomValue(syncStatusAtom);
+  const status = useFocusedAtomValue(syncStatusAtom);
   const now = useCurrentMinute();
   const summary = hasCloud ? summarizeSyncStatus(status, now) : LOCAL_ONLY_SUMMARY;
   const isZoneDeleted = status.problem?.kind === "zoneDeleted";

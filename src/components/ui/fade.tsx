@@ -2,8 +2,8 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useThemeColor } from "@/hooks/use-theme-color";
 import { mergeClassNames } from "@/lib/merge-class-names";
+import { getThemeColor } from "@/lib/theme-colors";
 
 interface FadeProps {
   /** The edge of the parent at which the gradient is opaque. */
@@ -15,7 +15,7 @@ interface FadeProps {
 
 /** Blends artwork into a surface. The half nearest `edge` keeps text readable over white art. */
 export function Fade({ edge, color = "background", className }: FadeProps): ReactNode {
-  const hexColor = useThemeColor(color);
+  const hexColor = getThemeColor(color);
   const isTop = edge === "top";
   return (
     <View

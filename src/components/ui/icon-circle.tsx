@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { withUniwind } from "uniwind";
 
-import type { ContentColor } from "@/hooks/use-theme-color";
 import { mergeClassNames } from "@/lib/merge-class-names";
+import type { ContentColor } from "@/lib/theme-colors";
 
 import { Icon, type IconName } from "./icon";
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Path, Svg } from "react-native-svg";
 
-import { type ContentColor, type SurfaceColor, useThemeColor } from "@/hooks/use-theme-color";
+import { type ContentColor, type SurfaceColor, getThemeColor } from "@/lib/theme-colors";
 
 import materialSymbolPaths from "./icon-paths.json";
 
@@ -23,7 +23,7 @@ interface IconProps {
 export function Icon({ name, size = 20, color = "foreground" }: IconProps): ReactNode {
   return (
     <Svg width={size} height={size} viewBox="0 0 960 960" style={{ flexShrink: 0 }} aria-hidden>
-      <Path d={ICON_PATHS[name]} fill={useThemeColor(color)} />
+      <Path d={ICON_PATHS[name]} fill={getThemeColor(color)} />
     </Svg>
   );
 }

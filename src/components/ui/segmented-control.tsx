@@ -3,8 +3,8 @@ import { Pressable, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import SwitchSelector from "react-native-switch-selector";
 
-import { useThemeColor } from "@/hooks/use-theme-color";
 import { playSelectionHaptic } from "@/lib/haptics";
+import { getThemeColor } from "@/lib/theme-colors";
 
 import type { SingleChoiceProps } from "./chip";
 import { Text } from "./text";
@@ -37,8 +37,8 @@ export function SegmentedControl<Value>({
           value={selectedIndex}
           onPress={selectIndex}
           animationDuration={useReducedMotion() ? 0 : 100}
-          backgroundColor={useThemeColor("raised")}
-          buttonColor={useThemeColor("accent")}
+          backgroundColor={getThemeColor("raised")}
+          buttonColor={getThemeColor("accent")}
           buttonMargin={3}
           height={38}
         />

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import type { ContentColor } from "@/hooks/use-theme-color";
+import type { ContentColor } from "@/lib/theme-colors";
 
 import { Icon } from "./icon";
 import { Text, type TextProps } from "./text";

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
-import type { ContentColor } from "@/hooks/use-theme-color";
 import { mergeClassNames } from "@/lib/merge-class-names";
+import type { ContentColor } from "@/lib/theme-colors";
 
 // As in iOS's own text styles, large sizes grow less under Dynamic Type than small ones.
 const VARIANTS = {

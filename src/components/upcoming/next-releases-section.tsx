@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Section } from "@/components/ui/section";
+import { useFocusedAtomValue } from "@/hooks/use-focused-atom-value";
 import { formatRelativeDate } from "@/lib/format-date";
 import { todayAtom } from "@/store/environment";
 import { upcomingReleasesAtom } from "@/store/episodes/upcoming-atoms";
@@ -15,7 +16,7 @@ const MAX_ROW_COUNT = 3;
 
 /** Shows the next release of the first few titles, and nothing if no release is known. */
 export function NextReleasesSection(): ReactNode {
-  const releases = useAtomValue(upcomingReleasesAtom);
+  const releases = useFocusedAtomValue(upcomingReleasesAtom);
   const today = useAtomValue(todayAtom);
   if (releases.length === 0) return null;
 

@@ -10,6 +10,7 @@ import { Notice } from "@/components/ui/notice";
 import { ScreenList } from "@/components/ui/screen-list";
 import { Text } from "@/components/ui/text";
 import { type CalendarDate, toLocalNoon } from "@/core/dates/calendar-date";
+import { useFocusedAtomValue } from "@/hooks/use-focused-atom-value";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { formatDate, formatRelativeDate } from "@/lib/format-date";
 import { formatCount } from "@/lib/format-text";
@@ -40,7 +41,7 @@ function DateHeading({ date }: DateHeadingProps): ReactNode {
 }
 
 export function UpcomingScreen(): ReactNode {
-  const releases = useAtomValue(upcomingReleasesAtom);
+  const releases = useFocusedAtomValue(upcomingReleasesAtom);
   const isOnline = useIsOnline();
   return (
     <>

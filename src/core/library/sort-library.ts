@@ -20,6 +20,11 @@ const VALUE_GETTERS: Record<SortField, (item: LibraryItem) => number | null> = {
   rating: (item) => item.userRating ?? item.voteAverage,
 };
 
+function compareStrings(first: string, second: string): number {
+  if (first < second) return -1;
+  return first === second ? 0 : 1;
+}
+
 /** Returns a sorted copy. Items without a value come last in both directions; ties go by title. */
 export function sortLibraryItems(items: readonly LibraryItem[], sort: LibrarySort): LibraryItem[] {
   const getValue = VALUE_GETTERS[sort.field];
@@ -29,9 +34,13 @@ export function sortLibraryItems(items: readonly LibraryItem[], sort: LibrarySor
     .map((item) => {
       const value = getValue(item);
       const rank = value === null ? Number.MAX_SAFE_INTEGER : value * direction;
-      // `key` makes the order total, so that titles of the same name never swap.
-      return { item, rank, titleKey: `${getTitleSortKey(item.title)}\0${item.key}` };
+      return { item, rank, sortKey: getTitleSortKey(item.title) };
     })
-    .sort((a, b) => a.rank - b.rank || (a.titleKey < b.titleKey ? -titleDirection : titleDirection))
+    .sort(
+      (a, b) =>
+        a.rank - b.rank ||
+        compareStrings(a.sortKey, b.sortKey) * titleDirection ||
+        compareStrings(a.item.key, b.item.key),
+    )
     .map(({ item }) => item);
 }

@@ -2,17 +2,15 @@ import type { LibraryItem } from "@/core/library/library-item";
 import type { TitleKey } from "@/core/titles/title";
 
 import type { Recommendation, RecommendationCache } from "./recommendation";
+import { takeHighest } from "./take-highest";
 import { canRecommend, type TasteProfile } from "./taste-profile";
 
 const FOR_YOU_SEED_COUNT = 5;
 
 /** Returns the most recently added or moved titles, except those that the user disliked. */
 export function getForYouSeedItems(profile: TasteProfile): LibraryItem[] {
-  return profile.seeds
-    .filter((seed) => seed.weight > 0)
-    .map((seed) => seed.item)
-    .sort((a, b) => b.listChangedAt - a.listChangedAt)
-    .slice(0, FOR_YOU_SEED_COUNT);
+  const likedItems = profile.seeds.filter((seed) => seed.weight > 0).map((seed) => seed.item);
+  return takeHighest(likedItems, FOR_YOU_SEED_COUNT, (item) => item.listChangedAt);
 }
 
 /** Merges the lists of `seedItems`, and ranks their titles by frequency and then popularity. */

@@ -69,10 +69,11 @@ function getTypicalReleaseYear(itemsByRecency: LibraryItem[]): number | null {
 
 /** Recency is an index and not an age, so a library left alone for a year keeps its profile. */
 export function createTasteProfile(signals: TasteSignals): TasteProfile {
-  const itemsByRecency = Array.from(signals.items, (item) => ({
-    item,
-    activeAt: Math.max(item.listChangedAt, signals.episodeActivityTimes?.get(item.key) ?? 0),
-  }))
+  const itemsByRecency = [...signals.items]
+    .map((item) => ({
+      item,
+      activeAt: Math.max(item.listChangedAt, signals.episodeActivityTimes?.get(item.key) ?? 0),
+    }))
     .sort((a, b) => b.activeAt - a.activeAt)
     .map(({ item }) => item);
 
@@ -80,9 +81,12 @@ export function createTasteProfile(signals: TasteSignals): TasteProfile {
     .map((item, index) => ({ item, weight: getOpinionWeight(item) * getRecencyWeight(index) }))
     .sort((a, b) => Math.abs(b.weight) - Math.abs(a.weight));
 
+  const seedsByKey = new Map<TitleKey, Seed>();
+  for (const seed of seeds) seedsByKey.set(seed.item.key, seed);
+
   return {
     seeds,
-    seedsByKey: new Map(seeds.map((seed) => [seed.item.key, seed])),
+    seedsByKey,
     dismissedKeys: new Set(signals.dismissedKeys),
     typicalReleaseYear: getTypicalReleaseYear(itemsByRecency),
   };

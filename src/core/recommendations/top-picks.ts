@@ -2,6 +2,7 @@ import type { TitleSummary } from "@/core/titles/title";
 
 import { addContribution, type Affinity, getAffinities } from "./affinity";
 import type { Recommendation, RecommendationCache } from "./recommendation";
+import { takeHighest } from "./take-highest";
 import { canRecommend, type TasteProfile } from "./taste-profile";
 
 const CANDIDATE_COUNT = 100;
@@ -13,10 +14,10 @@ const VOTE_COUNT_EXPONENT = 0.2;
 const HALF_WEIGHT_YEAR_DISTANCE = 50;
 
 function getBestCandidates(profile: TasteProfile, cache: RecommendationCache): Affinity[] {
-  return [...getAffinities(profile.seeds, cache.lists).values()]
-    .filter(({ key, score }) => score > 0 && canRecommend(profile, key))
-    .sort((a, b) => b.score - a.score)
-    .slice(0, CANDIDATE_COUNT);
+  const affinities = [...getAffinities(profile.seeds, cache.lists).values()].filter(
+    ({ key, score }) => score > 0 && canRecommend(profile, key),
+  );
+  return takeHighest(affinities, CANDIDATE_COUNT, ({ score }) => score);
 }
 
 function getTitleWeight(title: TitleSummary, { typicalReleaseYear }: TasteProfile): number {

@@ -56,6 +56,7 @@ const WATCHED_SHOWS: NamedEntry[] = [
   { name: "The Good Place", daysAgo: 58, markCount: 31 },
   { name: "The Bear", daysAgo: 120, markCount: 38, userRating: 8 },
   { name: "Andor", daysAgo: 195, markCount: 15 },
+  { name: "Ted Lasso", daysAgo: 215, markCount: Infinity, userRating: 7 },
   { name: "Chernobyl", daysAgo: 236, markCount: Infinity, userRating: 10 },
   { name: "Succession", daysAgo: 280, markCount: Infinity, userRating: 9 },
   { name: "Game of Thrones", daysAgo: 410, markCount: 23, userRating: 6, isStopped: true },

@@ -6,11 +6,11 @@ import type { Scenario } from "./scenario";
 const DIARY_HEADER = "Date,Name,Year,Letterboxd URI,Rating,Rewatch,Tags,Watched Date";
 const DIARY_ROWS = [
   "Arrival,2016",
-  "Dune,2021",
+  "Dune,",
   "Her,2013",
   "Past Lives,2023",
   "Nomadland,2020",
-  "Alien,",
+  "Alien,1979",
   "Our Holiday in Wales,1998",
 ].map((nameAndYear) => `2024-03-05,${nameAndYear},,4.5,,,2024-03-04`);
 
@@ -35,9 +35,16 @@ async function pressInPreview(page: Page, buttonName: RegExp): Promise<void> {
 const IMPORT_STATES: Omit<Scenario, "path">[] = [
   { name: "import-guide", prepare: (page) => pressButton(page, /^Letterboxd/) },
   { name: "import-offline", isOffline: true },
-  { name: "import-matching", conditions: { catalogFault: "never" }, prepare: chooseFile },
+  {
+    name: "import-matching",
+    async prepare(page) {
+      // This look-up never gets a response.
+      await page.route(/query=Nomadland/, () => {});
+      await chooseFile(page);
+    },
+  },
   { name: "import-preview", prepare: chooseFile },
-  { name: "import-match", prepare: (page) => pressInPreview(page, /^Alien/) },
+  { name: "import-match", prepare: (page) => pressInPreview(page, /^Dune/) },
   { name: "import-summary", prepare: (page) => pressInPreview(page, /^Import 5 titles/) },
   { name: "import-error", conditions: { catalogFault: "unauthorized" }, prepare: chooseFile },
   { name: "import-rejected", prepare: (page) => chooseFile(page, ["Groceries", "Milk"]) },

@@ -1,6 +1,7 @@
 import { useWindowDimensions } from "react-native";
 
-const MAX_CONTENT_WIDTH = 720;
+/** An 11-inch iPad in portrait is narrower, so its content lines up with the large title. */
+const MAX_CONTENT_WIDTH = 840;
 
 interface ContentLayout {
   contentWidth: number;

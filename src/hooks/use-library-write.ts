@@ -25,7 +25,8 @@ export function useLibraryWrite(): WriteLibrary {
       const inverseChanges = action(store);
       playChangeHaptic();
       return inverseChanges;
-    } catch {
+    } catch (error) {
+      console.warn("A library write failed", error);
       showAlert(
         "Couldn’t save this change",
         "Check that this device has free storage, then try again.",

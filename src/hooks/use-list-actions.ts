@@ -50,14 +50,18 @@ export function useListActions(): ListActions {
   }
 
   function confirmRemoval(title: TitleSnapshot): void {
-    showAlert(`Remove “${title.title}”?`, "It will leave your library on all your devices.", [
-      { text: "Cancel", style: "cancel" },
-      {
-        text: "Remove",
-        style: "destructive",
-        onPress: () => writeLibrary(() => removeTitle(store, title), `Removed ${title.title}`),
-      },
-    ]);
+    showAlert(
+      `Remove “${title.title}”?`,
+      "Any rating and progress come back if you add it again.",
+      [
+        { text: "Cancel", style: "cancel" },
+        {
+          text: "Remove",
+          style: "destructive",
+          onPress: () => writeLibrary(() => removeTitle(store, title), `Removed ${title.title}`),
+        },
+      ],
+    );
   }
 
   return { addToList, confirmRemoval };

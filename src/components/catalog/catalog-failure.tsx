@@ -7,7 +7,10 @@ import { Notice } from "@/components/ui/notice";
 import { RetryButton } from "@/components/ui/retry-button";
 
 const EXPLANATIONS: Record<CatalogErrorKind, { icon: IconName; message: string }> = {
-  offline: { icon: "wifi_off", message: "You’re offline. Reconnect and it will load." },
+  offline: {
+    icon: "wifi_off",
+    message: "You’re offline. This will load as soon as you reconnect.",
+  },
   network: { icon: "wifi_off", message: "Check your connection and try again." },
   timeout: { icon: "wifi_off", message: "The catalog took too long to answer." },
   notFound: { icon: "link_off", message: "It’s no longer in the catalog." },

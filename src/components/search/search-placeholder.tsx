@@ -28,7 +28,7 @@ export function SearchPlaceholder({
       <EmptyState
         icon="wifi_off"
         title="Search needs a connection"
-        message="Your library still works while you’re offline."
+        message="You’re offline, but you can still browse and edit your library."
       >
         <PillButton
           label="Open Library"

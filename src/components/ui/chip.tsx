@@ -23,7 +23,7 @@ function ChipContent({ label, isSelected, hasMenu = false }: ChipContentProps): 
         className={clsx(
           "min-h-9 min-w-11 flex-row items-center justify-center gap-0.5 rounded-full pl-3.5",
           hasMenu ? "pr-2" : "pr-3.5",
-          isSelected ? "bg-foreground" : "bg-foreground/12",
+          isSelected ? "bg-foreground" : "bg-overlay/75",
         )}
       >
         <Text variant="callout" color={color} numberOfLines={1}>

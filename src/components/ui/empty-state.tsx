@@ -1,9 +1,12 @@
+import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 
+/** Below this height, a full top margin would push the buttons under the tab bar. */
+const SHORT_WINDOW_HEIGHT = 750;
 const CARD_CLASS_NAME = "absolute h-27 w-18 rounded-xl border border-border bg-card";
 
 function CardStack({ icon }: { icon: IconName }): ReactNode {
@@ -30,8 +33,9 @@ interface EmptyStateProps {
 
 /** Fills a screen that has no content to show: empty, offline or failed. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
-    <View className="items-center px-6 pt-20 pb-8">
+    <View className={clsx("items-center px-6 pb-8", isShortWindow ? "pt-4" : "pt-20")}>
       <CardStack icon={icon} />
       <Text
         role="heading"

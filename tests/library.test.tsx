@@ -89,6 +89,7 @@ describe("lists", () => {
 
   test("a failing storage write is reported and changes nothing", async () => {
     const app = await renderLibrary({ isOnline: false });
+    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
     jest.spyOn(app.services.openStorage("library"), "set").mockImplementation(() => {
       throw new Error("No space left on device");
     });

@@ -35,6 +35,14 @@ describe("picks", () => {
     expect(getPickTitles()).toEqual(["Prisoners", "Severance", "Past Lives"]);
   });
 
+  test("they keep their order while recommendation lists load", async () => {
+    await renderApp({ path: "/tonight", library: "sample" });
+    const initialTitles = getPickTitles();
+    await advanceTime(MINUTE_MS);
+    expect(initialTitles).toHaveLength(3);
+    expect(getPickTitles()).toEqual(initialTitles);
+  });
+
   test("they need no connection", async () => {
     await renderApp({ path: "/tonight", library: LIBRARY, isOnline: false });
     expect(getPickTitles()).toHaveLength(3);

@@ -46,8 +46,9 @@ export async function measureScroll(page: Page): Promise<number[]> {
         durations.push(time - previousTime);
         previousTime = time;
       }
-      if (list.scrollTop < frameCount * distance)
+      if (list.scrollTop < frameCount * distance) {
         throw new Error(`The list ended at scrollTop ${list.scrollTop}`);
+      }
       return durations;
     },
     { frameCount: SCROLL_FRAME_COUNT, distance: SCROLL_POINTS_PER_FRAME },

@@ -9,6 +9,7 @@ import { test } from "../fixtures";
 import { measurePress, measureScroll } from "./measure";
 
 const SAMPLE_COUNT = 7;
+const EXPANDED_SEASON_COUNT = 7;
 const LONG_SHOW_PATH = "/episodes/9000000";
 
 function printDurations(name: string, durations: number[]): void {
@@ -108,7 +109,7 @@ test("times scrolling Library", async ({ page }) => {
 
 test("times scrolling a show of 1,000 episodes", async ({ page }) => {
   await page.goto(LONG_SHOW_PATH);
-  for (const _index of range(SAMPLE_COUNT)) {
+  for (let seasonCount = 0; seasonCount < EXPANDED_SEASON_COUNT; seasonCount += 1) {
     const collapsedSeason = page.getByRole("button", { expanded: false }).first();
     while (!(await collapsedSeason.isVisible())) {
       await page.getByRole("checkbox").last().hover();

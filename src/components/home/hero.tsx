@@ -60,7 +60,7 @@ export function Hero({ feed, scrollOffset }: HeroProps): ReactNode {
     }
     if (isLoading) return <HeroSkeleton height={height} />;
     return (
-      <View className="grow justify-end" style={{ paddingTop: insets.top }}>
+      <View className="mt-11 grow justify-end" style={{ paddingTop: insets.top }}>
         <CatalogFailureState
           title="Couldn’t load these picks"
           error={error}

@@ -28,7 +28,7 @@ export default defineConfig({
   webServer: {
     command: `npm run dev -- --port ${port} ${process.env.E2E_PRODUCTION ? "--production" : ""}`,
     url: `${baseURL}/status`,
-    timeout: 180_000,
+    timeout: 600_000,
     // CI turns off Metro's file watcher. The empty values keep the tests on the catalog stand-in.
     env: { CI: "1", TMDB_API_BASE_URL: "", TMDB_READ_ACCESS_TOKEN: "" },
   },

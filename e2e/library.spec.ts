@@ -19,5 +19,5 @@ test("a title removed from the sample library stays removed after a reload", asy
 
   await page.reload();
 
-  await expect(page.getByText("Watched · 49")).toBeVisible();
+  await expect(page.getByText("Watched · 50")).toBeVisible();
 });

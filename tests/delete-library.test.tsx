@@ -98,6 +98,7 @@ describe("deleting", () => {
 
   test("reports a storage failure and stays on the screen", async () => {
     const app = await openDeleteScreen();
+    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
     jest.spyOn(app.services.openStorage("library"), "set").mockImplementation(() => {
       throw new Error("No space left on device");
     });

@@ -3,13 +3,12 @@ import { useStore } from "jotai";
 
 import { getOtherList } from "@/core/library/library-filter";
 import type { LibraryList } from "@/core/library/library-item";
-import { getTitleKey, type TitleSnapshot } from "@/core/titles/title";
+import type { TitleSnapshot } from "@/core/titles/title";
 import { LIST_LABELS } from "@/lib/labels";
 import { useServices } from "@/lib/services";
 import { actionToastAtom, showToast } from "@/lib/toasts";
 import { showProgressAtom } from "@/store/episodes/show-progress-atoms";
-import { addTitle, removeTitle } from "@/store/library-actions";
-import { libraryItemsAtom } from "@/store/library-atoms";
+import { addTitle, findLibraryItem, removeTitle } from "@/store/library-actions";
 
 import { useLibraryWrite } from "./use-library-write";
 import { useMarkAllEpisodes } from "./use-mark-all-episodes";
@@ -36,7 +35,7 @@ export function useListActions(): ListActions {
   }
 
   function addToList(title: TitleSnapshot, list: LibraryList): void {
-    const isMove = store.get(libraryItemsAtom).get(getTitleKey(title))?.list === getOtherList(list);
+    const isMove = findLibraryItem(store, title)?.list === getOtherList(list);
     const message = `${isMove ? "Moved" : "Added"} to ${LIST_LABELS[list]}`;
     const isSaved = writeLibrary(() => addTitle(store, title, list), isMove ? message : undefined);
     if (!isSaved) return;

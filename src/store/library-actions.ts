@@ -19,7 +19,7 @@ import { applyStoredReset, eraseLibraryStorage } from "./library-reset";
 
 // An action returns its inverse changes: `writeRecords(store, inverseChanges)` undoes it.
 
-function findItem(store: AppStore, ref: TitleRef): LibraryItem | undefined {
+export function findLibraryItem(store: AppStore, ref: TitleRef): LibraryItem | undefined {
   return store.get(libraryItemsAtom).get(getTitleKey(ref));
 }
 
@@ -31,7 +31,7 @@ export function addTitles(
 ): RecordChange[] {
   const time = getActionTime(store);
   const changes = snapshots.map((snapshot) =>
-    createItemChange(getAddedItem(findItem(store, snapshot), snapshot, list, time)),
+    createItemChange(getAddedItem(findLibraryItem(store, snapshot), snapshot, list, time)),
   );
   return writeRecords(store, changes);
 }
@@ -46,7 +46,7 @@ export function addTitle(
 
 /** Tombstones the item only, so adding the title again restores its rating and marks. */
 export function removeTitle(store: AppStore, ref: TitleRef): RecordChange[] {
-  if (!findItem(store, ref)) return [];
+  if (!findLibraryItem(store, ref)) return [];
   return writeRecords(store, [createTitleTombstone("item", ref)]);
 }
 
@@ -55,7 +55,7 @@ export function rateTitle(
   snapshot: TitleSnapshot,
   userRating: number | null,
 ): RecordChange[] {
-  const item = findItem(store, snapshot);
+  const item = findLibraryItem(store, snapshot);
   return writeRecords(store, getRatingChanges(item, snapshot, userRating, getActionTime(store)));
 }
 

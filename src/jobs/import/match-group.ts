@@ -3,15 +3,15 @@ import type { SourceTitle } from "@/core/imports/import-row";
 import { matchEpisodes } from "@/core/imports/matching/episode-match";
 import type { MatchedGroup, RowGroup } from "@/core/imports/matching/row-group";
 import type { TitleMatch } from "@/core/imports/matching/title-match";
-import { getTitleKey, type TitleRef, toTitleSnapshot } from "@/core/titles/title";
-import { libraryItemsAtom } from "@/store/library-atoms";
+import { type TitleRef, toTitleSnapshot } from "@/core/titles/title";
+import { findLibraryItem } from "@/store/library-actions";
 
 import { lookUpExternalId, lookUpMovie, lookUpName, lookUpShow } from "./catalog-lookups";
 import type { StepContext } from "./import-context";
 
 async function matchTmdbId(context: StepContext, ref: TitleRef): Promise<TitleMatch | null> {
   const title =
-    context.store.get(libraryItemsAtom).get(getTitleKey(ref)) ??
+    findLibraryItem(context.store, ref) ??
     (ref.mediaType === "movie"
       ? await lookUpMovie(context, ref.tmdbId)
       : (await lookUpShow(context, ref.tmdbId))?.title);

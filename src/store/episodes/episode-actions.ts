@@ -7,9 +7,10 @@ import {
 } from "@/core/episodes/mark-changes";
 import type { RecordChange } from "@/core/records/record";
 import { createItemChange } from "@/core/records/record-changes";
-import { getTitleKey, type TitleRef, type TitleSnapshot } from "@/core/titles/title";
+import type { TitleRef, TitleSnapshot } from "@/core/titles/title";
 import type { AppStore } from "@/store/app-store";
-import { episodeMarksAtom, libraryItemsAtom } from "@/store/library-atoms";
+import { findLibraryItem } from "@/store/library-actions";
+import { episodeMarksAtom } from "@/store/library-atoms";
 import { episodeListAtom } from "@/store/metadata/title-metadata-atoms";
 import { getActionTime, writeRecords } from "@/store/records/write-records";
 
@@ -18,7 +19,7 @@ import { getActionTime, writeRecords } from "@/store/records/write-records";
 function getShowState(store: AppStore, show: TitleSnapshot): ShowState {
   return {
     show,
-    item: store.get(libraryItemsAtom).get(getTitleKey(show)),
+    item: findLibraryItem(store, show),
     episodeList: store.get(episodeListAtom(show.tmdbId)),
     marks: store.get(episodeMarksAtom(show.tmdbId)),
   };
@@ -66,6 +67,6 @@ export function setShowStopped(
   show: TitleRef,
   isStopped: boolean,
 ): RecordChange[] {
-  const item = store.get(libraryItemsAtom).get(getTitleKey(show));
+  const item = findLibraryItem(store, show);
   return item ? writeRecords(store, [createItemChange({ ...item, isStopped })]) : [];
 }

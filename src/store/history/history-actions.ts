@@ -6,7 +6,8 @@ import type { HistoryEntry } from "@/core/history/history";
 import type { RecordChange } from "@/core/records/record";
 import { createItemChange, createMarkChange } from "@/core/records/record-changes";
 import type { AppStore } from "@/store/app-store";
-import { episodeMarksAtom, libraryItemsAtom } from "@/store/library-atoms";
+import { findLibraryItem } from "@/store/library-actions";
+import { episodeMarksAtom } from "@/store/library-atoms";
 import { writeRecords } from "@/store/records/write-records";
 
 /**
@@ -18,7 +19,7 @@ export function setWatchDate(
   entry: HistoryEntry,
   watchedAt: CalendarDate | null,
 ): RecordChange[] {
-  const item = store.get(libraryItemsAtom).get(entry.item.key);
+  const item = findLibraryItem(store, entry.item);
   if (!item) return [];
   if (item.mediaType === "movie") {
     return writeRecords(store, [createItemChange({ ...item, watchedAt })]);

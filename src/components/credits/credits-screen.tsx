@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { getTitleDetailQueryOptions } from "@/catalog/title-detail";
 import { PersonRow } from "@/components/catalog/person-row";
 import { FailureScreen } from "@/components/detail/failure-screen";
+import { getSearchBarOptions } from "@/components/navigation/search-bar-options";
 import { ChipRow, ChoiceChips, type Option } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SearchableList } from "@/components/ui/searchable-list";
@@ -13,7 +14,6 @@ import { type CreditGroup, filterCredits } from "@/core/credits/filter-credits";
 import { formatRoles } from "@/core/credits/roles";
 import type { TitleRef } from "@/core/titles/title";
 import { useCatalogClient } from "@/hooks/use-catalog-client";
-import { useSearchBarOptions } from "@/hooks/use-search-bar-options";
 
 import { CreditsSkeleton } from "./credits-skeleton";
 
@@ -41,7 +41,7 @@ export function CreditsScreen({ titleRef }: { titleRef: TitleRef }): ReactNode {
   const [group, setGroup] = useState<CreditGroup>("all");
   const [searchText, setSearchText] = useState("");
   const query = useDeferredValue(searchText.trim());
-  const headerSearchBarOptions = useSearchBarOptions("Name, character or job", setSearchText);
+  const headerSearchBarOptions = getSearchBarOptions("Name, character or job", setSearchText);
 
   if (!detail && error) {
     return (

@@ -3,11 +3,11 @@ import { useAtom, useSetAtom } from "jotai";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
+import { getSearchBarOptions } from "@/components/navigation/search-bar-options";
 import { IconButton } from "@/components/ui/icon-button";
 import { SearchableList } from "@/components/ui/searchable-list";
 import type { LibraryItem } from "@/core/library/library-item";
 import { useFocusedAtomValue } from "@/hooks/use-focused-atom-value";
-import { useSearchBarOptions } from "@/hooks/use-search-bar-options";
 import {
   libraryQueryAtom,
   selectNonEmptyListAtom,
@@ -44,7 +44,7 @@ function renderHeaderButtons(): ReactNode {
 export function LibraryScreen(): ReactNode {
   const items = useFocusedAtomValue(visibleItemsAtom);
   const [query, setQuery] = useAtom(libraryQueryAtom);
-  const searchBarOptions = useSearchBarOptions("Search your library", setQuery);
+  const searchBarOptions = getSearchBarOptions("Search your library", setQuery);
   useFocusEffect(useSetAtom(selectNonEmptyListAtom));
 
   return (

@@ -6,6 +6,7 @@ import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { getRegionsQueryOptions } from "@/catalog/regions";
+import { getSearchBarOptions } from "@/components/navigation/search-bar-options";
 import { EmptyState } from "@/components/ui/empty-state";
 import { CheckRow } from "@/components/ui/row";
 import { SearchableList } from "@/components/ui/searchable-list";
@@ -21,7 +22,6 @@ import {
 } from "@/core/offers/region";
 import { useCatalogClient } from "@/hooks/use-catalog-client";
 import { useLibraryWrite } from "@/hooks/use-library-write";
-import { useSearchBarOptions } from "@/hooks/use-search-bar-options";
 import { updateSettings } from "@/store/library-actions";
 import { settingsAtom } from "@/store/library-atoms";
 
@@ -47,7 +47,7 @@ export function RegionScreen(): ReactNode {
   // The order is fixed on opening, so a row does not move when it is selected.
   const [firstRegion] = useState(selectedRegion);
   const [query, setQuery] = useState("");
-  const headerSearchBarOptions = useSearchBarOptions("Country or region", setQuery);
+  const headerSearchBarOptions = getSearchBarOptions("Country or region", setQuery);
   const navigation = useNavigation();
   const writeLibrary = useLibraryWrite();
   // If the catalog's list fails to load, every region is offered, so the setting works offline.

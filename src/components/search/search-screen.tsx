@@ -2,9 +2,9 @@ import { Stack } from "expo-router";
 import { type ReactNode, useRef, useState } from "react";
 import type { SearchBarCommands } from "react-native-screens";
 
+import { getSearchBarOptions } from "@/components/navigation/search-bar-options";
 import { SearchableList } from "@/components/ui/searchable-list";
 import { getSearchResultKey } from "@/core/titles/search-result";
-import { useSearchBarOptions } from "@/hooks/use-search-bar-options";
 import { useSearchQuery } from "@/hooks/use-search-query";
 
 import { SearchFilters } from "./search-filters";
@@ -19,7 +19,7 @@ export function SearchScreen(): ReactNode {
   const query = useSearchQuery(text);
   const search = useSearchResults(query, resultType);
   const searchBarRef = useRef<SearchBarCommands>(null);
-  const searchBarOptions = useSearchBarOptions("Movies, shows, people", changeText);
+  const searchBarOptions = getSearchBarOptions("Movies, shows, people", changeText);
 
   function changeText(nextText: string): void {
     setText(nextText);

@@ -6,6 +6,7 @@ import { type ReactElement, type ReactNode, useState } from "react";
 
 import { getProvidersQueryOptions } from "@/catalog/providers";
 import { CatalogFailureState } from "@/components/catalog/catalog-failure";
+import { getSearchBarOptions } from "@/components/navigation/search-bar-options";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Notice } from "@/components/ui/notice";
 import { SearchableList } from "@/components/ui/searchable-list";
@@ -13,7 +14,6 @@ import { createSearchMatcher, toSearchText } from "@/core/text/search-text";
 import { useCatalogClient } from "@/hooks/use-catalog-client";
 import { useLibraryWrite } from "@/hooks/use-library-write";
 import { useRegionName } from "@/hooks/use-region-name";
-import { useSearchBarOptions } from "@/hooks/use-search-bar-options";
 import { updateSettings } from "@/store/library-actions";
 import { settingsAtom } from "@/store/library-atoms";
 
@@ -39,7 +39,7 @@ export function ServicesScreen(): ReactNode {
   const [query, setQuery] = useState("");
   const { region, providerIds } = useAtomValue(settingsAtom);
   const writeLibrary = useLibraryWrite();
-  const headerSearchBarOptions = useSearchBarOptions("Search services", setQuery);
+  const headerSearchBarOptions = getSearchBarOptions("Search services", setQuery);
   const {
     data: providers,
     isLoading,

@@ -3,7 +3,7 @@ import type { SearchBarProps } from "react-native-screens";
 import { getThemeColor } from "@/lib/theme-colors";
 
 /** Returns `headerSearchBarOptions` for a native search bar that stays visible below the title. */
-export function useSearchBarOptions(
+export function getSearchBarOptions(
   placeholder: string,
   onChangeText: (text: string) => void,
 ): SearchBarProps {
